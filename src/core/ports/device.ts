@@ -1,0 +1,38 @@
+import type { Unsubscribe } from '../events/emitter';
+import type { CueKind } from '../timeline/timeline';
+
+/** `inactive`: on screen but covered, as by an incoming call. */
+export type AppPresence = 'active' | 'inactive' | 'background';
+
+export interface Lifecycle {
+  presence: () => AppPresence;
+  subscribe: (listener: (presence: AppPresence) => void) => Unsubscribe;
+}
+
+export interface ScreenLock {
+  /** Keeps the screen awake until the returned function is called. */
+  hold: () => () => void;
+}
+
+export interface Tones {
+  play: (kind: CueKind) => void;
+}
+
+/** A watch's crown or bezel. */
+export interface Rotary {
+  /** Turns arrive as the distance to scroll, in dp; positive is down the page. */
+  subscribe: (listener: (deltaDp: number) => void) => Unsubscribe;
+}
+
+export interface DeviceLocale {
+  /** BCP 47 tags, the user's favourite first. */
+  languageTags: string[];
+  /** Null leaves it to the language. */
+  uses24HourClock: boolean | null;
+}
+
+/** Requests from a tile or complication to start the suggested pattern. */
+export interface QuickStart {
+  /** A request that launched the app is delivered once, to the first listener. */
+  subscribe: (listener: () => void) => Unsubscribe;
+}
