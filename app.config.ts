@@ -1,0 +1,79 @@
+// Lets this file and the local plugins import TypeScript.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+import { HEALTH_USAGE_TEXTS } from './plugins/privacyTexts';
+
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+/** The first choice is the default. */
+const readChoice = <T extends string>(name: string, choices: readonly [T, ...T[]]): T => {
+  const value = process.env[name] ?? choices[0];
+  const choice = choices.find((candidate) => candidate === value);
+  if (!choice) throw new Error(`${name} is "${value}", but must be ${choices.join(' or ')}.`);
+  return choice;
+};
+
+const isProduction = readChoice('APP_VARIANT', ['production', 'development']) === 'production';
+const isPhone = readChoice('APP_DEVICE', ['phone', 'wear']) === 'phone';
+
+// The Wear OS app shares the phone's id: the link between them depends on it.
+const appId = isProduction ? 'app.lulltap' : 'app.lulltap.dev';
+const BUILD_NUMBER = 1;
+
+const HEALTH_CONNECT_PERMISSIONS = [
+  'android.permission.health.READ_HEART_RATE',
+  'android.permission.health.READ_HEART_RATE_VARIABILITY',
+  'android.permission.health.READ_SLEEP',
+  'android.permission.health.READ_ACTIVE_CALORIES_BURNED',
+];
+
+const sharedPlugins: Plugins = [
+  // Mods run in reverse order, so the first plugin has the last word.
+  './plugins/privacy',
+  './plugins/storageCap',
+  // Health Connect needs Android 8.
+  ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+  ['expo-dev-client', { addGeneratedScheme: !isProduction }],
+  ['expo-localization', { supportedLocales: Object.keys(HEALTH_USAGE_TEXTS) }],
+];
+
+const phonePlugins: Plugins = [
+  ['@kingstinct/react-native-healthkit', { ...HEALTH_USAGE_TEXTS.en, background: false }],
+  'react-native-health-connect',
+  [
+    'expo-audio',
+    { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+  ],
+  'expo-notifications',
+];
+
+const wearPlugins: Plugins = [];
+
+const config: ExpoConfig = {
+  name: isProduction ? 'Lulltap' : 'Lulltap Dev',
+  slug: 'lulltap',
+  version,
+  scheme: isProduction ? 'lulltap' : 'lulltap-dev',
+  platforms: isPhone ? ['ios', 'android'] : ['android'],
+  orientation: 'portrait',
+  userInterfaceStyle: isPhone ? 'automatic' : 'dark',
+  updates: { enabled: false },
+  locales: { en: { ios: HEALTH_USAGE_TEXTS.en }, pt: { ios: HEALTH_USAGE_TEXTS.pt } },
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber: String(BUILD_NUMBER),
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    versionCode: BUILD_NUMBER,
+    permissions: isPhone ? HEALTH_CONNECT_PERMISSIONS : [],
+  },
+  plugins: [...sharedPlugins, ...(isPhone ? phonePlugins : wearPlugins)],
+};
+
+export default config;

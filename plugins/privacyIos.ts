@@ -1,0 +1,39 @@
+import { type ConfigPlugin, withEntitlementsPlist, withPlugins } from 'expo/config-plugins';
+
+/** Apple's codes for why the app and its libraries call each restricted API. */
+const API_REASONS = {
+  // The app's own preferences.
+  UserDefaults: ['CA92.1'],
+  // Files in the app's container, and a backup that the user picked.
+  FileTimestamp: ['C617.1', '3B52.1'],
+  // Time between events in the app.
+  SystemBootTime: ['35F9.1'],
+  // Whether there is room to write a file.
+  DiskSpace: ['E174.1'],
+};
+
+const withPrivacyManifest: ConfigPlugin = (config) => ({
+  ...config,
+  ios: {
+    ...config.ios,
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
+});
+
+// expo-notifications adds this entitlement, which a local reminder does not need.
+const withoutPush: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+
+export const withIosPrivacy: ConfigPlugin = (config) =>
+  withPlugins(config, [withPrivacyManifest, withoutPush]);

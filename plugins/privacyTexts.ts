@@ -1,0 +1,15 @@
+/** What iOS shows when it asks for health access, by language. */
+export const HEALTH_USAGE_TEXTS = {
+  en: {
+    NSHealthShareUsageDescription:
+      'Lulltap reads heart rate to show how it changed during a session, and HRV, sleep and active energy to suggest a pattern. This data stays on your devices.',
+    NSHealthUpdateUsageDescription:
+      'To follow your heart rate, the watch app runs a session as a workout. Lulltap discards the workout when the session ends.',
+  },
+  pt: {
+    NSHealthShareUsageDescription:
+      'O Lulltap lê a frequência cardíaca para mostrar como ela mudou durante uma sessão, e a VFC, o sono e a energia ativa para sugerir um padrão. Esses dados ficam nos seus dispositivos.',
+    NSHealthUpdateUsageDescription:
+      'Para acompanhar sua frequência cardíaca, o app do relógio executa a sessão como um exercício. O Lulltap descarta o exercício quando a sessão termina.',
+  },
+};
