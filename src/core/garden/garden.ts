@@ -29,11 +29,13 @@ export const weekOf = (today: DayKey): DayKey[] => {
   return Array.from({ length: 7 }, (_, index) => dayKeyOf(addDays(monday, index)));
 };
 
+export const plotOf = (day: DayKey, byDay: Map<DayKey, number>): Plot => {
+  const minutes = byDay.get(day) ?? 0;
+  return { day, minutes, stage: stageOf(minutes) };
+};
+
 export const gardenOf = (sessions: Practice[], today: DayKey): Garden => {
   const byDay = minutesByDay(sessions);
-  const plots = weekOf(today).map((day): Plot => {
-    const minutes = byDay.get(day) ?? 0;
-    return { day, minutes, stage: stageOf(minutes) };
-  });
+  const plots = weekOf(today).map((day) => plotOf(day, byDay));
   return { plots, totalMinutes: plots.reduce((sum, { minutes }) => sum + minutes, 0) };
 };
