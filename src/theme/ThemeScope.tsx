@@ -1,0 +1,28 @@
+import { createContext, useContext, useMemo, type ReactNode } from 'react';
+
+import type { DeviceKind } from '@src/core/session/session';
+
+import type { PaletteName } from './palette';
+import { buildTheme, type Theme } from './theme';
+
+const ThemeContext = createContext(buildTheme('phone', 'light'));
+
+export const useTheme = (): Theme => useContext(ThemeContext);
+
+interface ThemeScopeProps {
+  device: DeviceKind;
+  palette: PaletteName;
+  children: ReactNode;
+}
+
+export const ThemeScope = ({ device, palette, children }: ThemeScopeProps): ReactNode => {
+  const theme = useMemo(() => buildTheme(device, palette), [device, palette]);
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+};
+
+/** Turns the lights down for its children. */
+export const Dimmed = ({ isOn, children }: { isOn: boolean; children: ReactNode }): ReactNode => {
+  const outer = useTheme();
+  const dim = useMemo(() => buildTheme(outer.isWatch ? 'watch' : 'phone', 'dim'), [outer.isWatch]);
+  return <ThemeContext value={isOn ? dim : outer}>{children}</ThemeContext>;
+};
