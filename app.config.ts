@@ -18,6 +18,7 @@ const readChoice = <T extends string>(name: string, choices: readonly [T, ...T[]
 
 const isProduction = readChoice('APP_VARIANT', ['production', 'development']) === 'production';
 const isPhone = readChoice('APP_DEVICE', ['phone', 'wear']) === 'phone';
+const hasWorkoutMode = readChoice('APP_WATCH_WORKOUT', ['on', 'off']) === 'on';
 
 // The Wear OS app shares the phone's id: the link between them depends on it.
 const appId = isProduction ? 'app.lulltap' : 'app.lulltap.dev';
@@ -43,11 +44,13 @@ const sharedPlugins: Plugins = [
 const phonePlugins: Plugins = [
   ['@kingstinct/react-native-healthkit', { ...HEALTH_USAGE_TEXTS.en, background: false }],
   'react-native-health-connect',
+  './plugins/privacyLink',
   [
     'expo-audio',
     { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
   ],
   'expo-notifications',
+  ['./plugins/appleWatch', { hasWorkoutMode }],
 ];
 
 const wearPlugins: Plugins = [];

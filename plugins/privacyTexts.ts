@@ -8,8 +8,8 @@ export const HEALTH_USAGE_TEXTS = {
   },
   pt: {
     NSHealthShareUsageDescription:
-      'O Lulltap lê a frequência cardíaca para mostrar como ela mudou durante uma sessão, e a VFC, o sono e a energia ativa para sugerir um padrão. Esses dados ficam nos seus dispositivos.',
+      'O Lulltap lê a frequência cardíaca para mostrar como variou durante uma sessão, e a VFC, o sono e a energia ativa para sugerir um padrão. Estes dados ficam nos seus dispositivos.',
     NSHealthUpdateUsageDescription:
-      'Para acompanhar sua frequência cardíaca, o app do relógio executa a sessão como um exercício. O Lulltap descarta o exercício quando a sessão termina.',
+      'Para acompanhar a sua frequência cardíaca, a aplicação do relógio executa a sessão como um treino. O Lulltap descarta o treino quando a sessão termina.',
   },
 };

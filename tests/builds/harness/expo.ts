@@ -5,6 +5,7 @@ export const CHECKOUT = path.resolve(__dirname, '../../..');
 
 export const APPS = {
   ios: { platform: 'ios', device: 'phone', entry: 'index.ts' },
+  iosWithoutWorkout: { platform: 'ios', device: 'phone', entry: 'index.ts' },
   android: { platform: 'android', device: 'phone', entry: 'index.ts' },
   wear: { platform: 'android', device: 'wear', entry: 'index.wear.ts' },
 } as const;
@@ -28,6 +29,7 @@ export const runExpoTool = (
       NODE_ENV: 'production',
       APP_VARIANT: 'production',
       APP_DEVICE: APPS[app].device,
+      APP_WATCH_WORKOUT: app === 'iosWithoutWorkout' ? 'off' : 'on',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',

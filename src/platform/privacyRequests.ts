@@ -1,0 +1,34 @@
+import type { Linking } from 'react-native';
+
+import type { Unsubscribe } from '@src/core/events/emitter';
+
+/** What the phone's activity makes of Health Connect's "privacy policy" intent. */
+export const PRIVACY_URL = 'lulltap://privacy';
+
+interface PrivacyRequests {
+  subscribe: (listener: () => void) => Unsubscribe;
+}
+
+export const createPrivacyRequests = (
+  linking: Pick<Linking, 'addEventListener' | 'getInitialURL'>,
+): PrivacyRequests => {
+  let wasLaunchDelivered = false;
+  return {
+    subscribe: (listener) => {
+      let isListening = true;
+      const deliver = (url: string | null): void => {
+        if (url === PRIVACY_URL) listener();
+      };
+      const links = linking.addEventListener('url', ({ url }) => deliver(url));
+      void linking.getInitialURL().then((url) => {
+        if (!isListening || wasLaunchDelivered) return;
+        wasLaunchDelivered = true;
+        deliver(url);
+      });
+      return () => {
+        isListening = false;
+        links.remove();
+      };
+    },
+  };
+};
