@@ -1,0 +1,10 @@
+export const KEYS = {
+  format: 'format',
+  link: 'link',
+  index: 'index',
+  totals: 'totals',
+  journal: 'journal',
+  figures: 'figures',
+} as const;
+
+export const PREFIXES = { shard: 'records/', setAside: 'aside/' } as const;
