@@ -17,7 +17,7 @@ export type MessageBody =
   | { type: 'changes'; changes: Change[] }
   | { type: 'ack'; messageId: string; saved: Version[] }
   | { type: 'clear'; clearId: string; beforeMs: number | null }
-  | { type: 'clear_reply'; clearId: string; isDone: boolean }
+  | { type: 'clear_reply'; clearId: string; askedAtMs: number; isDone: boolean }
   | { type: 'figures'; report: FiguresReport };
 
 export interface Envelope {

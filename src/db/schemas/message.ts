@@ -30,7 +30,12 @@ const messageSchema: Schema<SyncMessage> = z.discriminatedUnion('type', [
     clearId: idSchema,
     beforeMs: wallMsSchema.nullable(),
   }),
-  envelope.extend({ type: z.literal('clear_reply'), clearId: idSchema, isDone: z.boolean() }),
+  envelope.extend({
+    type: z.literal('clear_reply'),
+    clearId: idSchema,
+    askedAtMs: wallMsSchema,
+    isDone: z.boolean(),
+  }),
   envelope.extend({ type: z.literal('figures'), report: figuresSchema }),
 ]);
 

@@ -43,7 +43,7 @@ export const finishOwnClear = async (store: Store): Promise<void> => {
 export const deleteAll = (store: Store): Promise<void> =>
   store.write(async () => {
     const { editId: id, nowMs: pressedAtMs } = store.newEdit();
-    const { offsetMs } = store.link.current();
-    await store.link.update({ clear: { id, pressedAtMs, offsetMs, isAppliedHere: false } });
+    const { offsetsMs } = store.link.current();
+    await store.link.update({ clear: { id, pressedAtMs, offsetsMs, isAppliedHere: false } });
     await finishOwnClear(store);
   });

@@ -8,14 +8,14 @@ const linkSchema = z.object({
   installId: idSchema,
   peerId: idSchema.nullable(),
   lastSyncAt: z.string().datetime().nullable(),
-  /** The peer's clock minus this one, less the time that its latest message took to arrive. */
-  offsetMs: finiteSchema.nullable(),
+  /** The peer's clock minus this one, at each of its latest messages. */
+  offsetsMs: z.array(finiteSchema),
   /** Delete all, from the press here until the peer has acknowledged it. */
   clear: z
     .object({
       id: idSchema,
       pressedAtMs: finiteSchema,
-      offsetMs: finiteSchema.nullable(),
+      offsetsMs: z.array(finiteSchema),
       isAppliedHere: z.boolean(),
     })
     .nullable(),
@@ -36,7 +36,7 @@ export const openLink = async (values: Values, newId: () => string): Promise<Lin
     installId: newId(),
     peerId: null,
     lastSyncAt: null,
-    offsetMs: null,
+    offsetsMs: [],
     clear: null,
     resolvedClearIds: [],
   };

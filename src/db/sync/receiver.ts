@@ -1,5 +1,5 @@
 import { versionOf } from '@src/core/sync/change';
-import { clearCutoffMs } from '@src/core/sync/clearCutoff';
+import { clearCutoffMs, OFFSET_RULES } from '@src/core/sync/clearCutoff';
 import { acknowledgeRow, receiveRow } from '@src/core/sync/merge';
 import { SYNC_RULES, type MessageBody, type SyncMessage } from '@src/core/sync/message';
 
@@ -24,10 +24,11 @@ export const createReceiver = (
 
   const notePeer = async ({ from, clockMs }: SyncMessage, nowMs: number): Promise<void> => {
     const isNewPeer = from !== link.current().peerId;
+    const earlierMs = isNewPeer ? [] : link.current().offsetsMs;
     await link.update({
       peerId: from,
       lastSyncAt: new Date(nowMs).toISOString(),
-      offsetMs: clockMs - nowMs,
+      offsetsMs: [...earlierMs, clockMs - nowMs].slice(-OFFSET_RULES.remembered),
     });
     store.announce('sync');
     isRecountDue ||= isNewPeer;
@@ -37,7 +38,7 @@ export const createReceiver = (
     sender.reset();
   };
 
-  const onClear = async ({ clearId, beforeMs, to }: MessageOf<'clear'>): Reply => {
+  const onClear = async ({ clearId, beforeMs, to, clockMs }: MessageOf<'clear'>): Reply => {
     const { installId, resolvedClearIds } = link.current();
     // A cutoff that was worked out for another install may be by another watch's clock.
     if (beforeMs !== null && to === installId && !resolvedClearIds.includes(clearId)) {
@@ -49,20 +50,23 @@ export const createReceiver = (
     return {
       type: 'clear_reply',
       clearId,
+      askedAtMs: clockMs,
       isDone: link.current().resolvedClearIds.includes(clearId),
     };
   };
 
   const onClearReply = async (
-    { clearId, isDone, clockMs }: MessageOf<'clear_reply'>,
+    { clearId, askedAtMs, isDone, clockMs }: MessageOf<'clear_reply'>,
     nowMs: number,
   ): Reply => {
     const { clear } = link.current();
     if (clear?.id !== clearId) return null;
-    if (!isDone)
-      return { type: 'clear', clearId, beforeMs: clearCutoffMs(clear, clockMs - nowMs, nowMs) };
-    await link.update({ clear: null });
-    return null;
+    if (isDone) {
+      await link.update({ clear: null });
+      return null;
+    }
+    const trip = { askedAtMs, repliedAtMs: clockMs, arrivedAtMs: nowMs };
+    return { type: 'clear', clearId, beforeMs: clearCutoffMs(clear, trip) };
   };
 
   const apply = async (message: SyncMessage, nowMs: number): Reply => {
