@@ -8,9 +8,11 @@ import { HEALTH_USAGE_TEXTS } from './plugins/privacyTexts';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
+const env: Partial<Record<string, string>> = process.env;
+
 /** The first choice is the default. */
 const readChoice = <T extends string>(name: string, choices: readonly [T, ...T[]]): T => {
-  const value = process.env[name] ?? choices[0];
+  const value = env[name] ?? choices[0];
   const choice = choices.find((candidate) => candidate === value);
   if (!choice) throw new Error(`${name} is "${value}", but must be ${choices.join(' or ')}.`);
   return choice;
@@ -68,7 +70,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     buildNumber: String(BUILD_NUMBER),
-    appleTeamId: process.env.APPLE_TEAM_ID,
+    appleTeamId: env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
   },
   android: {
