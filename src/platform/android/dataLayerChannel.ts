@@ -19,6 +19,7 @@ export const createDataLayerChannel = (link: LulltapLink): DataLayerChannel => {
   // One look at a time, so that a slow answer never overrides a newer one.
   const looking = new Mutex();
   let handler: ((message: string) => Promise<void>) | null = null;
+  let lastHeardId: string | null = null;
   let lastState: LinkState | null = null;
 
   const look = (): Promise<{ state: LinkState; nearby: Peer[] }> =>
@@ -41,7 +42,9 @@ export const createDataLayerChannel = (link: LulltapLink): DataLayerChannel => {
       for (const id of await link.arrivalIds()) {
         if (!handler) return;
         try {
-          await handler(await link.readArrival(id));
+          const { peerId, message } = await link.readArrival(id);
+          lastHeardId = peerId;
+          await handler(message);
           await link.removeArrival(id);
         } catch {
           // It stays for the next delivery, and holds up none of those behind it.
@@ -60,8 +63,10 @@ export const createDataLayerChannel = (link: LulltapLink): DataLayerChannel => {
     deliverInbox,
     send: async (message) => {
       const { nearby } = await look();
-      if (nearby.length === 0) throw new Error('No paired device is nearby.');
-      await Promise.all(nearby.map(({ id }) => link.send(id, message)));
+      // A phone syncs with one watch at a time.
+      const peer = nearby.find(({ id }) => id === lastHeardId) ?? nearby[0];
+      if (!peer) throw new Error('No paired device is nearby.');
+      await link.send(peer.id, message);
     },
     onMessage: (next) => {
       handler = next;

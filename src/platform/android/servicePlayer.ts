@@ -11,6 +11,7 @@ import { unsubscriberOf } from './unsubscriber';
 import { waveformOf } from './waveforms';
 
 const POST_NOTIFICATIONS = 'android.permission.POST_NOTIFICATIONS';
+const CUE_IS_NEWS_MS = 500;
 
 /** All that the service needs to play a run to its end with no help from JavaScript. */
 export const serviceRunOf = (run: PlayerRun, hasAmplitudeControl: boolean): ServiceRun => ({
@@ -47,7 +48,16 @@ export const createServicePlayer = (
     resume: () => player.resume(),
     end: () => player.end(),
     snapshot: () => player.snapshot(),
-    subscribe: (listener) => unsubscriberOf(player.addListener('onReport', listener)),
+    subscribe: (listener) =>
+      unsubscriberOf(
+        // Reports queue up while JavaScript is busy or frozen, and may outlive their run.
+        player.addListener('onReport', ({ snapshot, cue }) => {
+          const now = player.snapshot();
+          if (now?.runId !== snapshot.runId) return;
+          const isOldNews = now.elapsedMs - snapshot.elapsedMs > CUE_IS_NEWS_MS;
+          listener({ snapshot, cue: isOldNews ? null : cue });
+        }),
+      ),
     release: (runId) => player.releaseRun(runId),
   };
 };
