@@ -4,8 +4,8 @@ import type { Clock } from '@src/core/ports/clock';
 import type { CuePlayer } from '@src/core/ports/cuePlayer';
 import type {
   DeviceLocale,
+  LaunchRequests,
   Lifecycle,
-  QuickStart,
   Rotary,
   ScreenLock,
   Tones,
@@ -43,13 +43,16 @@ export interface PhoneServices extends SharedServices {
   files: Files;
   tones: Tones;
   TimeField: ComponentType<TimeFieldProps>;
+  /** From Health Connect: show the privacy page. */
+  privacyRequests: LaunchRequests;
   appVersion: string;
 }
 
 export interface WatchServices extends SharedServices {
   device: 'watch';
   rotary: Rotary;
-  quickStart: QuickStart;
+  /** From the tile or complication: start the suggested pattern. */
+  quickStart: LaunchRequests;
 }
 
 /** The outside world, as an entry hands it to a root. */

@@ -31,8 +31,8 @@ export interface DeviceLocale {
   uses24HourClock: boolean | null;
 }
 
-/** Requests from a tile or complication to start the suggested pattern. */
-export interface QuickStart {
+/** Requests that reach the app from outside it, as from a tile or a link. */
+export interface LaunchRequests {
   /** A request that launched the app is delivered once, to the first listener. */
   subscribe: (listener: () => void) => Unsubscribe;
 }
