@@ -18,6 +18,7 @@ export const runExpoTool = (
   args: string[],
   app: App,
   cwd = CHECKOUT,
+  overrides: Record<string, string | undefined> = {},
 ) => {
   const script = path.join(CHECKOUT, 'node_modules/expo/bin', tool);
   const { status, stdout, stderr } = spawnSync(process.execPath, [script, ...args], {
@@ -33,6 +34,7 @@ export const runExpoTool = (
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
+      ...overrides,
     },
   });
   if (status !== 0) throw new Error(`${args.join(' ')} failed for ${app}:\n${stdout}${stderr}`);
