@@ -56,7 +56,7 @@ const withWatchConfig: ConfigPlugin = (config) => ({
 const withWatchManifest: ConfigPlugin = (config) =>
   withAndroidManifest(config, (mod) => {
     mod.modResults.manifest['uses-feature'] = [
-      { $: { 'android:name': 'android.hardware.type.watch' } },
+      { $: { 'android:name': 'android.hardware.type.watch', 'android:required': 'true' } },
     ];
     Manifest.addMetaDataItemToMainApplication(
       Manifest.getMainApplicationOrThrow(mod.modResults),
