@@ -8,6 +8,7 @@ import type {
   Lifecycle,
   Rotary,
   ScreenLock,
+  TimeFieldProps,
   Tones,
 } from '@src/core/ports/device';
 import type { Files } from '@src/core/ports/files';
@@ -15,13 +16,6 @@ import type { HealthSource } from '@src/core/ports/healthSource';
 import type { KeyValueStore } from '@src/core/ports/keyValueStore';
 import type { ReminderScheduler } from '@src/core/ports/reminderScheduler';
 import type { SyncChannel } from '@src/core/ports/syncChannel';
-
-export interface TimeFieldProps {
-  label: string;
-  /** "HH:mm". */
-  value: string;
-  onChange: (value: string) => void;
-}
 
 interface SharedServices {
   storage: KeyValueStore;

@@ -36,3 +36,10 @@ export interface LaunchRequests {
   /** A request that launched the app is delivered once, to the first listener. */
   subscribe: (listener: () => void) => Unsubscribe;
 }
+
+export interface TimeFieldProps {
+  label: string;
+  /** "HH:mm". */
+  value: string;
+  onChange: (value: string) => void;
+}

@@ -122,7 +122,7 @@ export const privacy = {
     },
     link: {
       title: 'Between phone and watch',
-      body: 'The two talk over the link that Apple or Google provides. On Wear OS, Lulltap sends only to a device that the system reports as nearby, and never uses the kind of sync that Google backs up. The system chooses the route, though: if Bluetooth drops at that moment, Google may relay a message through its servers, and no app can forbid that.',
+      body: 'The two talk over the link that Apple or Google provides. On Wear OS, Lulltap sends only to a device that the system reports as nearby, and never uses the kind of sync that Google backs up. The system chooses the route, though: if Bluetooth drops at that moment, Google may relay a message through its servers, and no app can forbid that. Google says that what it relays is encrypted end to end.',
     },
     files: {
       title: 'Files that you make',

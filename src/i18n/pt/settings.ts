@@ -124,7 +124,7 @@ export const privacy: typeof en.privacy = {
     },
     link: {
       title: 'Entre o telemóvel e o relógio',
-      body: 'Os dois comunicam pela ligação da Apple ou da Google. No Wear OS, o Lulltap só envia para um dispositivo que o sistema indica estar por perto, e nunca usa a sincronização que a Google copia para a nuvem. Mas é o sistema que escolhe o caminho: se o Bluetooth falhar nesse instante, a Google pode passar uma mensagem pelos seus servidores, e nenhuma app o pode impedir.',
+      body: 'Os dois comunicam pela ligação da Apple ou da Google. No Wear OS, o Lulltap só envia para um dispositivo que o sistema indica estar por perto, e nunca usa a sincronização que a Google copia para a nuvem. Mas é o sistema que escolhe o caminho: se o Bluetooth falhar nesse instante, a Google pode passar uma mensagem pelos seus servidores, e nenhuma app o pode impedir. A Google afirma que essas mensagens são encriptadas de ponta a ponta.',
     },
     files: {
       title: 'Os ficheiros que cria',
