@@ -37,8 +37,8 @@ const sharedPlugins: Plugins = [
   // Mods run in reverse order, so the first plugin has the last word.
   './plugins/privacy',
   './plugins/storageCap',
-  // Health Connect needs Android 8.
-  ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+  // Health Connect needs Android 8, and the watch app Wear OS 3.
+  ['expo-build-properties', { android: { minSdkVersion: isPhone ? 26 : 30 } }],
   ['expo-dev-client', { addGeneratedScheme: !isProduction }],
   ['expo-localization', { supportedLocales: Object.keys(HEALTH_USAGE_TEXTS) }],
 ];
@@ -53,9 +53,10 @@ const phonePlugins: Plugins = [
   ],
   'expo-notifications',
   ['./plugins/appleWatch', { hasWorkoutMode }],
+  './plugins/wearCompanion',
 ];
 
-const wearPlugins: Plugins = [];
+const wearPlugins: Plugins = ['./plugins/wearApp'];
 
 const config: ExpoConfig = {
   name: isProduction ? 'Lulltap' : 'Lulltap Dev',

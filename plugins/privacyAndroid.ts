@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import path from 'node:path';
 
 import {
@@ -11,10 +12,10 @@ import {
 
 const { Manifest } = AndroidConfig;
 
+const ANDROID_NAMESPACE = 'http://schemas.android.com/apk/res/android';
 const INTERNET = 'android.permission.INTERNET';
 
 const BLOCKED_PERMISSIONS = [
-  INTERNET,
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.RECORD_AUDIO',
   'android.permission.READ_EXTERNAL_STORAGE',
@@ -24,7 +25,13 @@ const BLOCKED_PERMISSIONS = [
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
 ];
 
-const DEBUG_BUILD_TYPES = ['debug', 'debugOptimized'];
+/** A debug build loads its JavaScript from Metro. */
+const INTERNET_BY_BUILD_TYPE = {
+  debug: {},
+  debugOptimized: {},
+  release: { 'tools:node': 'remove' },
+} as const;
+
 const BACKUP_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 const FIREBASE_SWITCHES = [
   'firebase_messaging_auto_init_enabled',
@@ -41,23 +48,28 @@ const withLockedConfig: ConfigPlugin = (config) => ({
   },
 });
 
-// A debug build loads its JavaScript from Metro. Its manifest outranks the main one.
-const withMetroInDebug: ConfigPlugin = (config) =>
-  withDangerousMod(config, [
+// The merger carries a removal in the main manifest up into debug builds, so each type has its own.
+const withInternetInDebugOnly: ConfigPlugin = (config) => {
+  const withOverlays = withDangerousMod(config, [
     'android',
     async (mod) => {
-      for (const buildType of DEBUG_BUILD_TYPES) {
+      for (const [buildType, marker] of Object.entries(INTERNET_BY_BUILD_TYPE)) {
         const folder = path.join(mod.modRequest.platformProjectRoot, 'app/src', buildType);
         const file = path.join(folder, 'AndroidManifest.xml');
-        const overlay = await Manifest.readAndroidManifestAsync(file);
-        overlay.manifest['uses-permission'] = [
-          { $: { 'android:name': INTERNET, 'tools:node': 'replace' } },
-        ];
-        await Manifest.writeAndroidManifestAsync(file, overlay);
+        const overlay = fs.existsSync(file)
+          ? await Manifest.readAndroidManifestAsync(file)
+          : { manifest: { $: { 'xmlns:android': ANDROID_NAMESPACE }, queries: [] } };
+        overlay.manifest['uses-permission'] = [{ $: { 'android:name': INTERNET, ...marker } }];
+        await Manifest.writeAndroidManifestAsync(file, Manifest.ensureToolsAvailable(overlay));
       }
       return mod;
     },
   ]);
+  return withAndroidManifest(withOverlays, (mod) => {
+    AndroidConfig.Permissions.removePermissions(mod.modResults, [INTERNET]);
+    return mod;
+  });
+};
 
 // From Android 12, `allowBackup` no longer stops a transfer, which would clone the install's id.
 const withoutDataExtraction: ConfigPlugin = (config) => {
@@ -101,7 +113,7 @@ const withoutFirebaseStart: ConfigPlugin = (config) =>
 export const withAndroidPrivacy: ConfigPlugin = (config) =>
   withPlugins(config, [
     withLockedConfig,
-    withMetroInDebug,
+    withInternetInDebugOnly,
     withoutDataExtraction,
     withoutFirebaseStart,
   ]);
