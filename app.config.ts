@@ -5,6 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 import { HEALTH_USAGE_TEXTS } from './plugins/privacyTexts';
+import { PALETTES } from './src/theme/palette';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
@@ -25,6 +26,8 @@ const hasWorkoutMode = readChoice('APP_WATCH_WORKOUT', ['on', 'off']) === 'on';
 // The Wear OS app shares the phone's id: the link between them depends on it.
 const appId = isProduction ? 'app.lulltap' : 'app.lulltap.dev';
 const BUILD_NUMBER = 1;
+
+const image = (name: string): string => `./assets/images/${name}.png`;
 
 const HEALTH_CONNECT_PERMISSIONS = [
   'android.permission.health.READ_HEART_RATE',
@@ -51,12 +54,27 @@ const phonePlugins: Plugins = [
     'expo-audio',
     { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
   ],
-  'expo-notifications',
+  ['expo-notifications', { icon: image('notification'), color: PALETTES.light.accent }],
   ['./plugins/appleWatch', { hasWorkoutMode }],
   './plugins/wearCompanion',
+  [
+    'expo-splash-screen',
+    {
+      image: image('splash-light'),
+      imageWidth: 180,
+      backgroundColor: PALETTES.light.ground,
+      dark: { image: image('splash-dark'), backgroundColor: PALETTES.dark.ground },
+    },
+  ],
 ];
 
-const wearPlugins: Plugins = ['./plugins/wearApp'];
+const wearPlugins: Plugins = [
+  './plugins/wearApp',
+  [
+    'expo-splash-screen',
+    { image: image('splash-dark'), imageWidth: 48, backgroundColor: PALETTES.watch.ground },
+  ],
+];
 
 const config: ExpoConfig = {
   name: isProduction ? 'Lulltap' : 'Lulltap Dev',
@@ -66,17 +84,25 @@ const config: ExpoConfig = {
   platforms: isPhone ? ['ios', 'android'] : ['android'],
   orientation: 'portrait',
   userInterfaceStyle: isPhone ? 'automatic' : 'dark',
+  icon: image('icon'),
+  primaryColor: PALETTES.light.accent,
   updates: { enabled: false },
   locales: { en: { ios: HEALTH_USAGE_TEXTS.en }, pt: { ios: HEALTH_USAGE_TEXTS.pt } },
   ios: {
     bundleIdentifier: appId,
     buildNumber: String(BUILD_NUMBER),
+    icon: { light: image('icon'), dark: image('icon-dark'), tinted: image('icon-tinted') },
     appleTeamId: env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: appId,
     versionCode: BUILD_NUMBER,
+    adaptiveIcon: {
+      foregroundImage: image('adaptive-foreground'),
+      monochromeImage: image('adaptive-monochrome'),
+      backgroundColor: PALETTES.dark.accentWash,
+    },
     permissions: isPhone ? HEALTH_CONNECT_PERMISSIONS : [],
   },
   plugins: [...sharedPlugins, ...(isPhone ? phonePlugins : wearPlugins)],

@@ -1,17 +1,13 @@
 import type { Linking } from 'react-native';
 
-import type { Unsubscribe } from '@src/core/events/emitter';
+import type { LaunchRequests } from '@src/core/ports/device';
 
 /** What the phone's activity makes of Health Connect's "privacy policy" intent. */
 export const PRIVACY_URL = 'lulltap://privacy';
 
-interface PrivacyRequests {
-  subscribe: (listener: () => void) => Unsubscribe;
-}
-
 export const createPrivacyRequests = (
   linking: Pick<Linking, 'addEventListener' | 'getInitialURL'>,
-): PrivacyRequests => {
+): LaunchRequests => {
   let wasLaunchDelivered = false;
   return {
     subscribe: (listener) => {
