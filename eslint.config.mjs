@@ -35,6 +35,8 @@ export default defineConfig(
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      // react-native-svg marks the transforms x and y, which share their names with coordinates.
+      '@typescript-eslint/no-deprecated': ['error', { allow: ['x', 'y'] }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },

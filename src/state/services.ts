@@ -17,7 +17,7 @@ import type { KeyValueStore } from '@src/core/ports/keyValueStore';
 import type { ReminderScheduler } from '@src/core/ports/reminderScheduler';
 import type { SyncChannel } from '@src/core/ports/syncChannel';
 
-interface SharedServices {
+export interface SharedServices {
   storage: KeyValueStore;
   clock: Clock;
   health: HealthSource;

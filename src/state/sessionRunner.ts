@@ -42,6 +42,10 @@ interface RunnerParts {
   outcomes: Outcomes;
 }
 
+/** Haptic-only gives way when there are no taps to follow. */
+export const isInTheDark = ({ session, snapshot }: LiveSession): boolean =>
+  session.hapticOnly && snapshot.hasHaptics;
+
 /** The journal is written when this changes: once a cycle, and never between taps. */
 const milestoneOf = ({ timeline, snapshot: { status, activeMs } }: LiveSession): string =>
   [status, cyclesCompletedAt(timeline, activeMs), isLongEnoughToSave(activeMs)].join();

@@ -7,6 +7,7 @@ import {
 import { NO_TOTALS } from '@src/core/insights/totals';
 import { ladderOf } from '@src/core/ladder/ladder';
 import { BUILT_IN } from '@src/core/patterns/builtInPatterns';
+import type { SessionPlan } from '@src/core/session/closeSession';
 import { planSession } from '@src/core/session/planSession';
 import { suggestPattern } from '@src/core/suggestion/suggestion';
 
@@ -21,7 +22,7 @@ export const readFigures = async ({ health, db, services }: Runtime): Promise<He
   return own ? fillFigures(own, freshFigures(report, services.clock.now())) : NO_FIGURES;
 };
 
-export const startSuggested = async (runtime: Runtime): Promise<void> => {
+export const planSuggested = async (runtime: Runtime): Promise<SessionPlan> => {
   const [figures, { ladderDays }] = await Promise.all([
     readFigures(runtime),
     runtime.db.sessions.totals().catch(() => NO_TOTALS),
@@ -29,5 +30,5 @@ export const startSuggested = async (runtime: Runtime): Promise<void> => {
   const now = runtime.services.clock.now();
   const context = { ...figures, hour: now.getHours() };
   const { patternId } = suggestPattern(context, ladderOf(ladderDays).current);
-  await runtime.runner.start(planSession(BUILT_IN[patternId], runtime.settings.getState(), now));
+  return planSession(BUILT_IN[patternId], runtime.settings.getState(), now);
 };

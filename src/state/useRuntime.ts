@@ -3,10 +3,11 @@ import { useStore } from 'zustand';
 
 import type { Settings } from '@src/core/settings/settings';
 
+import type { Outcome } from './outcomes';
 import type { PhoneRuntime } from './phoneRuntime';
 import { useRequired } from './requiredContext';
 import type { Runtime } from './runtime';
-import type { RunnerState } from './sessionRunner';
+import { isInTheDark, type RunnerState } from './sessionRunner';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 export const PhoneRuntimeContext = createContext<PhoneRuntime | null>(null);
@@ -26,3 +27,14 @@ export const useStage = (): 'browsing' | 'session' | 'summary' =>
     if (live) return 'session';
     return summaryId === null ? 'browsing' : 'summary';
   });
+
+export const useShownOutcome = (): Outcome | undefined => {
+  const id = useRunner(({ summaryId }) => summaryId);
+  return useStore(useRuntime().outcomes.store, ({ byId }) => (id === null ? undefined : byId[id]));
+};
+
+/** The lights are down for a haptic-only session, and for a summary at bedtime. */
+export const useIsDim = (): boolean => {
+  const isSessionDark = useRunner(({ live }) => live !== null && isInTheDark(live));
+  return (useShownOutcome()?.record.session.bedtimeMode ?? false) || isSessionDark;
+};

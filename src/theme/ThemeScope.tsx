@@ -19,10 +19,3 @@ export const ThemeScope = ({ device, palette, children }: ThemeScopeProps): Reac
   const theme = useMemo(() => buildTheme(device, palette), [device, palette]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 };
-
-/** Turns the lights down for its children. */
-export const Dimmed = ({ isOn, children }: { isOn: boolean; children: ReactNode }): ReactNode => {
-  const outer = useTheme();
-  const dim = useMemo(() => buildTheme(outer.isWatch ? 'watch' : 'phone', 'dim'), [outer.isWatch]);
-  return <ThemeContext value={isOn ? dim : outer}>{children}</ThemeContext>;
-};

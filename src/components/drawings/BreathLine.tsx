@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { breathLevels } from '@src/core/patterns/breathLevels';
@@ -37,7 +37,7 @@ export const BreathLine = ({
     y: toY(level),
   }));
   return (
-    <View aria-hidden>
+    <View aria-hidden style={styles.line}>
       <Svg width={width} height={height}>
         <Path
           d={curveThrough(points)}
@@ -54,3 +54,5 @@ export const BreathLine = ({
     </View>
   );
 };
+
+const styles = StyleSheet.create({ line: { alignSelf: 'center' } });

@@ -51,7 +51,7 @@ const useStyles = themedStyles(({ palette, layout, isWatch }) => ({
   card: {
     gap: layout.gap,
     paddingHorizontal: layout.padding,
-    paddingVertical: isWatch ? 4 : layout.padding,
+    paddingVertical: isWatch ? 8 : layout.padding,
     borderRadius: layout.radius,
     backgroundColor: palette.card,
   },

@@ -40,7 +40,8 @@ export const insights = {
   needs_one: '{{name}} needs {{count}} more session.',
   needs_other: '{{name}} needs {{count}} more sessions.',
   dots: 'Latest sessions range from {{low}} to {{high}} bpm',
-  dotsHint: 'Each dot is one of a pattern’s latest 50 sessions. The bar is its average.',
+  dotsHint:
+    'Each dot is one of a pattern’s latest 50 sessions. The bar is its average, and the thin line is no change.',
   winner: '{{name}} calms you most',
   winnerHint: 'Among patterns with 10 or more sessions, its lead is more than chance explains.',
   tooEarly: 'Too early to tell which calms you most',

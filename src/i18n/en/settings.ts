@@ -70,6 +70,7 @@ export const settings = {
     restore: 'Restore from a backup',
     working: { exportCsv: 'Exporting', backUp: 'Backing up', restore: 'Restoring' },
     failed: {
+      deleteAll: 'Not everything could be deleted. Try again.',
       exportCsv: 'The export could not be written. Free some storage and try again.',
       backUp: 'The backup could not be written. Free some storage and try again.',
       restore:
@@ -91,7 +92,6 @@ export const settings = {
     deleteAllBody:
       'Every session, pattern and setting will be removed from your phone and your watch. Only a backup can bring them back.',
     deleteAllConfirm: 'Delete everything',
-    deleteAllFailed: 'Not everything could be deleted. Try again.',
     deleted: 'All data has been deleted.',
     clearWaiting: 'Deleted from this phone. Waiting for the watch to delete its copy.',
   },

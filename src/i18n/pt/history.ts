@@ -43,7 +43,8 @@ export const insights: typeof en.insights = {
   needs_one: '{{name}} precisa de mais {{count}} sessão.',
   needs_other: '{{name}} precisa de mais {{count}} sessões.',
   dots: 'As últimas sessões vão de {{low}} a {{high}} bpm',
-  dotsHint: 'Cada ponto é uma das últimas 50 sessões do padrão. A barra é a média.',
+  dotsHint:
+    'Cada ponto é uma das últimas 50 sessões do padrão. A barra é a média, e a linha fina é a variação zero.',
   winner: '{{name}} é o que mais acalma',
   winnerHint: 'Entre os padrões com 10 ou mais sessões, a vantagem é maior do que o acaso explica.',
   tooEarly: 'Ainda é cedo para saber o que mais acalma',

@@ -72,6 +72,7 @@ export const settings: typeof en.settings = {
     restore: 'Restaurar uma cópia',
     working: { exportCsv: 'A exportar', backUp: 'A criar a cópia', restore: 'A restaurar' },
     failed: {
+      deleteAll: 'Não foi possível apagar tudo. Tente de novo.',
       exportCsv: 'Não foi possível exportar. Liberte espaço e tente de novo.',
       backUp: 'Não foi possível criar a cópia. Liberte espaço e tente de novo.',
       restore:
@@ -93,7 +94,6 @@ export const settings: typeof en.settings = {
     deleteAllBody:
       'Todas as sessões, padrões e definições serão removidos do telemóvel e do relógio. Só uma cópia de segurança os pode repor.',
     deleteAllConfirm: 'Apagar tudo',
-    deleteAllFailed: 'Não foi possível apagar tudo. Tente de novo.',
     deleted: 'Todos os dados foram apagados.',
     clearWaiting: 'Apagados neste telemóvel. À espera de que o relógio apague os seus.',
   },

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+
+import { BUILT_IN } from '@src/core/patterns/builtInPatterns';
+import type { Pattern } from '@src/core/patterns/pattern';
+import { draftOf, type DraftPhase, type PatternDraft } from '@src/core/patterns/patternDraft';
+import { useFormats } from '@src/i18n/LanguageScope';
+
+interface DraftEditor {
+  draft: PatternDraft;
+  isChanged: boolean;
+  edit: (patch: Partial<PatternDraft>) => void;
+  editPhase: (phase: DraftPhase) => void;
+  addPhase: () => void;
+  removePhase: (key: number) => void;
+}
+
+export const usePatternDraft = (saved: Pattern | undefined): DraftEditor => {
+  const formats = useFormats();
+  const [first] = useState(() =>
+    draftOf(saved ?? { ...BUILT_IN.calm46, name: '' }, formats.number),
+  );
+  const [draft, setDraft] = useState(first);
+  const edit = (patch: Partial<PatternDraft>): void => setDraft({ ...draft, ...patch });
+  const { phases } = draft;
+
+  return {
+    draft,
+    isChanged: JSON.stringify(draft) !== JSON.stringify(first),
+    edit,
+    editPhase: (edited) => edit({ phases: phases.map((p) => (p.key === edited.key ? edited : p)) }),
+    addPhase: () => {
+      const key = Math.max(...phases.map((phase) => phase.key)) + 1;
+      const kind = phases.at(-1)?.kind === 'exhale' ? 'holdEmpty' : 'exhale';
+      edit({ phases: [...phases, { key, kind, seconds: '4' }] });
+    },
+    removePhase: (key) => edit({ phases: phases.filter((phase) => phase.key !== key) }),
+  };
+};

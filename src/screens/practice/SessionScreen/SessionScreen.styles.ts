@@ -1,0 +1,20 @@
+import { themedStyles } from '@src/theme/themedStyles';
+
+export const useStyles = themedStyles(({ palette, isWatch }) => ({
+  // On a phone the controls keep clear of where Start was, so that a double tap cannot reach them.
+  screen: {
+    flex: 1,
+    paddingTop: isWatch ? 8 : 64,
+    paddingBottom: isWatch ? 9 : 120,
+    backgroundColor: palette.ground,
+  },
+  stage: { flex: 1 },
+  notes: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 20,
+    paddingTop: 16,
+  },
+  controls: { flexDirection: 'row', justifyContent: 'center', gap: isWatch ? 8 : 40 },
+}));

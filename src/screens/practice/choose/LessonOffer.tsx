@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@src/components/layout/Card';
+import { Titled } from '@src/components/layout/Titled';
+import { Notice } from '@src/components/ui/Notice';
+import { PillButton } from '@src/components/ui/PillButton';
+import { Touchable } from '@src/components/ui/Touchable';
+import { useWrite } from '@src/data/store';
+import { useSettings } from '@src/state/useRuntime';
+
+/** Shown until the lesson has been opened or waved away, on either device. */
+export const LessonOffer = ({ onOpen }: { onOpen: () => void }): ReactNode => {
+  const { t } = useTranslation();
+  const write = useWrite();
+  if (useSettings().wasLessonOffered) return null;
+  return (
+    <Card>
+      <Touchable label={`${t('lesson.title')}. ${t('lesson.offer')}`} onPress={onOpen}>
+        <Titled title={t('lesson.title')} caption={t('lesson.offer')} />
+      </Touchable>
+      <PillButton
+        label={t('lesson.notNow')}
+        onPress={() => write.mutate((db) => db.settings.update({ wasLessonOffered: true }))}
+      />
+      {write.isError && <Notice isProblem text={t('common.changeFailed')} />}
+    </Card>
+  );
+};

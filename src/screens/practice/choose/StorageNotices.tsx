@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Notice } from '@src/components/ui/Notice';
+import { useSetAsideCount } from '@src/data/store';
+import { failedIds } from '@src/state/outcomes';
+import { useRuntime } from '@src/state/useRuntime';
+
+export const StorageNotices = (): ReactNode => {
+  const { t } = useTranslation();
+  const { outcomes } = useRuntime();
+  const unsavedCount = useStore(outcomes.store, (state) => failedIds(state).length);
+  const setAsideCount = useSetAsideCount();
+  return (
+    <>
+      {unsavedCount > 0 && (
+        <Notice
+          isProblem
+          text={t('home.unsaved', { count: unsavedCount })}
+          action={{ label: t('common.retry'), onPress: outcomes.retryFailed }}
+        />
+      )}
+      {setAsideCount > 0 && (
+        <Notice isProblem text={t('common.setAside', { count: setAsideCount })} />
+      )}
+    </>
+  );
+};
