@@ -1,0 +1,12 @@
+import '@expo/metro-runtime';
+import './page/page.css';
+import './page/devices.css';
+
+import { registerRootComponent } from 'expo';
+
+import { DevPage } from './page/DevPage';
+import { createRig } from './rig';
+
+const rig = createRig();
+
+registerRootComponent(() => <DevPage rig={rig} />);
