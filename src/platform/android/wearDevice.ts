@@ -1,4 +1,4 @@
-import type { AppPresence, Lifecycle, QuickStart, Rotary } from '@src/core/ports/device';
+import type { AppPresence, LaunchRequests, Lifecycle, Rotary } from '@src/core/ports/device';
 
 import type { LulltapWatch } from '../../../modules/lulltap-wear';
 import { unsubscriberOf } from './unsubscriber';
@@ -8,7 +8,7 @@ export const createRotary = (watch: LulltapWatch): Rotary => ({
     unsubscriberOf(watch.addListener('onRotary', ({ deltaDp }) => listener(deltaDp))),
 });
 
-export const createQuickStart = (watch: LulltapWatch): QuickStart => ({
+export const createQuickStart = (watch: LulltapWatch): LaunchRequests => ({
   subscribe: (listener) => {
     const deliver = (): void => {
       if (watch.takeQuickStart()) listener();
