@@ -24,11 +24,11 @@ export const createTotalsReader = ({ values, shards }: Store): (() => Promise<Hi
   });
 
   return async () => {
-    // Read first: if it turns out unreadable, an earlier month is the latest.
     const latest = monthsOf(shards).at(-1);
     if (latest === undefined) return NO_TOTALS;
     const latestSessions = await readMonth(shards, latest);
 
+    folds = folds.filter(({ throughMonth }) => throughMonth < latest);
     const start = folds.at(-1) ?? (await values.read(KEYS.totals, foldSchema)) ?? NO_FOLD;
     if (folds.length === 0) folds.push(start);
     let fold = start;
@@ -39,6 +39,7 @@ export const createTotalsReader = ({ values, shards }: Store): (() => Promise<Hi
       };
       folds.push(fold);
     }
+    // If the latest month proved unreadable, the fold now covers the latest, and must not be stored.
     if (fold !== start && latestSessions.length > 0) {
       // Only a saving of time, so a full disk does not keep the totals from showing.
       await values.write(KEYS.totals, fold).catch(() => undefined);

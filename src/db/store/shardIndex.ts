@@ -20,21 +20,23 @@ export interface ShardIndex {
   withSessions: () => readonly string[];
   waiting: () => ReadonlyMap<string, number>;
   count: (shard: string, rows: Row[]) => void;
-  /** Returns the shards to count again, or null if that is all of them. */
-  load: () => Promise<string[] | null>;
+  /** Brings the counts up to date for the current peer, by `readAll`. Null: every shard. */
+  refresh: (readAll: (shards: string[] | null) => Promise<void>) => Promise<void>;
   /** Comes before a write to these shards, so that a stop after it leaves no wrong count. */
   markUnsure: (shards: string[]) => Promise<void>;
-  save: (unsure: string[]) => Promise<void>;
 }
 
 export const createShardIndex = (values: Values, link: Link): ShardIndex => {
   let withSessions: string[] = [];
   let waiting = new Map<string, number>();
   let storedUnsure: string[] = [];
+  let countedFor: { peerId: string | null } | null = null;
 
-  const save: ShardIndex['save'] = async (unsure) => {
+  const save = async (unsure: string[]): Promise<void> => {
     storedUnsure = [];
-    const { peerId } = link.current();
+    // Counts that are only partly made must not pass for whole ones at the next launch.
+    if (!countedFor) return values.remove([KEYS.index]);
+    const { peerId } = countedFor;
     await values.write(KEYS.index, {
       peerId,
       withSessions,
@@ -56,17 +58,23 @@ export const createShardIndex = (values: Values, link: Link): ShardIndex => {
       if (waitingCount === 0) waiting.delete(shard);
       else waiting.set(shard, waitingCount);
     },
-    load: async () => {
+    refresh: async (readAll) => {
+      const { peerId } = link.current();
+      if (countedFor?.peerId === peerId) return;
+      countedFor = null;
       const stored = await values.read(KEYS.index, indexSchema);
-      if (stored?.peerId !== link.current().peerId) return null;
-      withSessions = stored.withSessions;
-      waiting = new Map(Object.entries(stored.waiting));
-      storedUnsure = stored.unsure;
-      return stored.unsure;
+      const isUsable = stored?.peerId === peerId;
+      if (isUsable) {
+        ({ withSessions, unsure: storedUnsure } = stored);
+        waiting = new Map(Object.entries(stored.waiting));
+      }
+      await readAll(isUsable ? stored.unsure : null);
+      countedFor = { peerId };
+      // On a full disk the history must still open. The next write saves the index first.
+      if (!isUsable) await save(stored?.unsure ?? []).catch(() => undefined);
     },
     markUnsure: async (shards) => {
       if (!shards.every((shard) => storedUnsure.includes(shard))) await save(shards);
     },
-    save,
   };
 };

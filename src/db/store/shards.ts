@@ -41,8 +41,8 @@ export interface Shards extends Pick<ShardIndex, 'withSessions' | 'waiting'> {
     items: T[],
     rule: (row: Row | undefined, item: T) => Row | undefined,
   ) => Promise<void>;
-  /** Rebuilds the index, as for a new peer, for which every row is waiting. */
-  recount: () => Promise<void>;
+  /** Costs nothing unless the peer is a new one, for which every row is waiting. */
+  countForPeer: () => Promise<void>;
   onWrite: Emitter<ShardWrite>['subscribe'];
 }
 
@@ -102,15 +102,11 @@ export const openShards = async (
   const names: Shards['names'] = async () =>
     (await values.keysUnder(PREFIXES.shard)).map((key) => key.slice(PREFIXES.shard.length));
 
-  const recount: Shards['recount'] = async () => {
-    for (const shard of await names()) await rows(shard);
-    // On a full disk the history must still open. The next write saves the index first.
-    await index.save([...beforeFailure.keys()]).catch(() => undefined);
-  };
-
-  const unsure = await index.load();
-  if (unsure) for (const shard of unsure) await rows(shard);
-  else await recount();
+  const countForPeer: Shards['countForPeer'] = () =>
+    index.refresh(async (shards) => {
+      for (const shard of shards ?? (await names())) await rows(shard);
+    });
+  await countForPeer();
 
   return {
     withSessions: index.withSessions,
@@ -132,7 +128,7 @@ export const openShards = async (
         await write({ shard, rows: after, hasNewChanges }, before);
       }
     },
-    recount,
+    countForPeer,
     onWrite: writes.subscribe,
   };
 };

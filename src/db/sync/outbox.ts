@@ -35,6 +35,8 @@ export const createOutbox = ({ shards, link }: Store): Outbox => {
   return {
     nextBatch: async (thisMonth) => {
       for (let shard = nextShard(thisMonth); shard; shard = nextShard(thisMonth)) {
+        // Marked first, so that a shard that fails to load blocks no other.
+        drained.add(shard);
         const rows = await shards.rows(shard);
         const keys = handedOut.get(shard) ?? new Set();
         const unsent = rows
@@ -42,7 +44,7 @@ export const createOutbox = ({ shards, link }: Store): Outbox => {
           .map(({ change }) => change);
         const batch = firstBatch(unsent);
         handedOut.set(shard, new Set([...keys, ...batch.map(keyOf)]));
-        if (batch.length === unsent.length) drained.add(shard);
+        if (batch.length < unsent.length) drained.delete(shard);
         if (batch.length > 0) return batch;
       }
       return [];

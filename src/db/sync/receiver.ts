@@ -20,22 +20,21 @@ export const createReceiver = (
   sender: Sender,
 ): ((text: string) => Promise<void>) => {
   const { link, shards, values } = store;
-  let isRecountDue = false;
 
   const notePeer = async ({ from, clockMs }: SyncMessage, nowMs: number): Promise<void> => {
-    const isNewPeer = from !== link.current().peerId;
-    const earlierMs = isNewPeer ? [] : link.current().offsetsMs;
+    const { peerId, offsetsMs, clear } = link.current();
+    const isNewPeer = from !== peerId;
+    // What was measured of another install may be of another watch's clock.
+    const earlierMs = isNewPeer ? [] : offsetsMs;
     await link.update({
       peerId: from,
+      clear: clear && isNewPeer ? { ...clear, offsetsMs: [] } : clear,
       lastSyncAt: new Date(nowMs).toISOString(),
       offsetsMs: [...earlierMs, clockMs - nowMs].slice(-OFFSET_RULES.remembered),
     });
     store.announce('sync');
-    isRecountDue ||= isNewPeer;
-    if (!isRecountDue) return;
-    await shards.recount();
-    isRecountDue = false;
-    sender.reset();
+    if (isNewPeer) sender.reset();
+    await shards.countForPeer();
   };
 
   const onClear = async ({ clearId, beforeMs, to, clockMs }: MessageOf<'clear'>): Reply => {
