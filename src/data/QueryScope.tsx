@@ -1,8 +1,11 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import type { ChangeTopic } from '@src/db/database.types';
 import { useRuntime } from '@src/state/useRuntime';
+
+// By default each result waits for a timer, which costs a frame and stops with Android's activity.
+notifyManager.setScheduler(queueMicrotask);
 
 const createClient = (): QueryClient =>
   new QueryClient({

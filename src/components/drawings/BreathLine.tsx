@@ -7,7 +7,7 @@ import type { Phase } from '@src/core/patterns/pattern';
 import { useTheme } from '@src/theme/ThemeScope';
 
 import type { Tone } from '../ui/ThemedText';
-import { curveThrough, scale } from './curve';
+import { scale } from './scale';
 
 interface BreathLineProps {
   phases: Phase[];
@@ -17,6 +17,17 @@ interface BreathLineProps {
   /** Marks where each tap falls. */
   hasTaps?: boolean;
 }
+
+/** Eases from each point to the next, so the line is smooth and never overshoots a value. */
+const curveThrough = (points: { x: number; y: number }[]): string =>
+  points
+    .map(({ x, y }, index) => {
+      const from = points[index - 1];
+      if (!from) return `M ${x} ${y}`;
+      const pull = (x - from.x) * 0.4;
+      return `C ${from.x + pull} ${from.y} ${x - pull} ${y} ${x} ${y}`;
+    })
+    .join(' ');
 
 const secondsOf = (phases: Phase[]): number => phases.reduce((sum, p) => sum + p.seconds, 0);
 

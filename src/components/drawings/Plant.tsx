@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { PlantStage } from '@src/core/garden/garden';
@@ -10,6 +11,7 @@ export const Plant = ({ stage, width }: { stage: PlantStage; width: number }): R
   return (
     <Svg
       aria-hidden
+      style={styles.plant}
       width={width}
       height={(width * PLANT_BOX.height) / PLANT_BOX.width}
       viewBox={`0 0 ${PLANT_BOX.width} ${PLANT_BOX.height}`}
@@ -34,3 +36,5 @@ export const Plant = ({ stage, width }: { stage: PlantStage; width: number }): R
     </Svg>
   );
 };
+
+const styles = StyleSheet.create({ plant: { flexShrink: 0 } });

@@ -6,7 +6,7 @@ import { wholeBpm } from '@src/core/heart/bpm';
 import type { HrSample } from '@src/core/session/session';
 import { useTheme } from '@src/theme/ThemeScope';
 
-import { curveThrough, scale } from './curve';
+import { scale } from './scale';
 import { Picture } from './Picture';
 
 /** A wobble of a beat or two is not stretched to look like a plunge. */
@@ -41,7 +41,7 @@ export const Sparkline = ({
     <Picture label={label} height={height}>
       {(width) => {
         const toX = scale([first.t, last.t], [EDGE, width - EDGE]);
-        const line = curveThrough(samples.map((s) => ({ x: toX(s.t), y: toY(s.bpm) })));
+        const line = `M ${samples.map((s) => `${toX(s.t)} ${toY(s.bpm)}`).join(' L ')}`;
         return (
           <>
             <Defs>

@@ -47,7 +47,7 @@ export const RowCard = ({ children, ...control }: Parent & ControlProps): ReactN
 };
 
 const useStyles = themedStyles(({ palette, layout, isWatch }) => ({
-  title: { marginTop: layout.gap, marginHorizontal: 6 },
+  title: { marginTop: layout.gap, marginHorizontal: 6, textAlign: isWatch ? 'center' : 'auto' },
   card: {
     gap: layout.gap,
     paddingHorizontal: layout.padding,

@@ -87,13 +87,11 @@ export const WatchPage = ({
         )}
         {children}
         {hasBack && (
-          <View style={styles.narrow}>
-            <RoundButton
-              glyph="arrow-left"
-              label={t('common.back')}
-              onPress={() => navigation.goBack()}
-            />
-          </View>
+          <RoundButton
+            glyph="arrow-left"
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
         )}
       </ScrollView>
       {range > 1 && <ScrollMark face={face} scrolled={scrolled} range={range} />}

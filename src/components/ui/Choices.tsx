@@ -12,6 +12,8 @@ interface ChoicesProps<T> {
   labelOf: (option: T) => string;
   value: T | null;
   onChange: (option: T) => void;
+  /** Three to a row, for options that would not fit in one. */
+  isGrid?: boolean;
 }
 
 export const Choices = <T extends string | number>({
@@ -20,6 +22,7 @@ export const Choices = <T extends string | number>({
   labelOf,
   value,
   onChange,
+  isGrid,
 }: ChoicesProps<T>): ReactNode => {
   const styles = useStyles();
   return (
@@ -31,7 +34,7 @@ export const Choices = <T extends string | number>({
           label={labelOf(option)}
           isChecked={option === value}
           onPress={() => onChange(option)}
-          style={[styles.option, option === value && styles.chosen]}
+          style={[styles.option, isGrid && styles.third, option === value && styles.chosen]}
         >
           <ThemedText tone={option === value ? 'onAccent' : 'ink'} isCentred>
             {labelOf(option)}
@@ -50,5 +53,6 @@ const useStyles = themedStyles(({ palette, layout, isWatch }) => ({
     borderRadius: layout.target / 2,
     backgroundColor: palette.raised,
   },
+  third: { minWidth: '30%' },
   chosen: { backgroundColor: palette.accent },
 }));

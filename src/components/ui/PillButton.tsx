@@ -39,7 +39,7 @@ export const RoundButton = ({
 }: ButtonProps & { glyph: GlyphName }): ReactNode => {
   const styles = useStyles();
   return (
-    <Touchable {...control} style={[styles.round, styles[look]]}>
+    <Touchable {...control} style={[styles.round, styles.disc, styles[look]]}>
       <Glyph name={glyph} tone={TONES[look]} />
     </Touchable>
   );
@@ -48,6 +48,7 @@ export const RoundButton = ({
 const useStyles = themedStyles(({ palette, layout }) => ({
   round: { borderRadius: layout.target / 2, alignItems: 'center' },
   pill: { flexDirection: 'row', gap: 8, paddingHorizontal: layout.padding, paddingVertical: 6 },
+  disc: { alignSelf: 'center' },
   primary: { backgroundColor: palette.accent },
   quiet: { backgroundColor: palette.raised },
   danger: { backgroundColor: palette.dangerWash },

@@ -53,6 +53,7 @@ export const insights = {
   ratings_other: '{{count}} ratings',
   weekly: 'Minutes a week',
   weeklyChart: 'Minutes a week since {{date}}: {{minutes}}',
+  weeklyEmpty: 'Practise, and your latest twelve weeks appear here.',
   thisWeek: 'This week',
 };
 

@@ -63,7 +63,7 @@ export const session = {
   end: 'End',
   showControls: 'Show controls',
   hideControls: 'Hide controls',
-  noHaptics: 'Taps are not working. Follow the screen.',
+  noHaptics: 'Taps are not working',
   pausedBy: {
     background: 'Taps cannot go on while Lulltap is off the screen.',
     interrupted: 'A call, the lock screen or another app stopped the taps.',

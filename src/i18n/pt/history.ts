@@ -56,6 +56,7 @@ export const insights: typeof en.insights = {
   ratings_other: '{{count}} avaliações',
   weekly: 'Minutos por semana',
   weeklyChart: 'Minutos por semana desde {{date}}: {{minutes}}',
+  weeklyEmpty: 'Pratique, e as últimas doze semanas aparecem aqui.',
   thisWeek: 'Esta semana',
 };
 

@@ -65,7 +65,7 @@ export const session: typeof en.session = {
   end: 'Terminar',
   showControls: 'Mostrar controlos',
   hideControls: 'Ocultar controlos',
-  noHaptics: 'Os toques falharam. Siga o ecrã.',
+  noHaptics: 'Os toques falharam',
   pausedBy: {
     background: 'Os toques param quando o Lulltap sai do ecrã.',
     interrupted: 'Uma chamada, o bloqueio ou outra app parou os toques.',

@@ -82,23 +82,21 @@ export const CalendarScreen = ({ navigation }: PhoneScreenProps<'Calendar'>): Re
         />
       )}
       {!isNew && (
-        <>
-          <Loaded query={sessions}>
-            {() => (
-              <Card>
-                <Figures
-                  items={[
-                    { name: t('calendar.minutes'), value: formats.number(calendar.totalMinutes) },
-                    { name: t('calendar.sessions'), value: formats.number(calendar.sessionCount) },
-                    { name: t('calendar.days'), value: formats.number(calendar.dayCount) },
-                  ]}
-                />
-              </Card>
-            )}
-          </Loaded>
-          <WeekGarden today={today} />
-        </>
+        <Loaded query={sessions}>
+          {() => (
+            <Card>
+              <Figures
+                items={[
+                  { name: t('calendar.minutes'), value: formats.number(calendar.totalMinutes) },
+                  { name: t('calendar.sessions'), value: formats.number(calendar.sessionCount) },
+                  { name: t('calendar.days'), value: formats.number(calendar.dayCount) },
+                ]}
+              />
+            </Card>
+          )}
+        </Loaded>
       )}
+      <WeekGarden today={today} />
     </PhonePage>
   );
 };

@@ -27,7 +27,8 @@ export const PatternEditorScreen = ({ route }: PhoneScreenProps<'PatternEditor'>
   const { newId } = useRuntime().services;
   // Chosen once, so that Save pressed twice saves one pattern.
   const [id] = useState(() => saved?.id ?? newId());
-  const { draft, isChanged, edit, editPhase, addPhase, removePhase } = usePatternDraft(saved);
+  const { draft, drawnPhases, isChanged, edit, editPhase, addPhase, removePhase } =
+    usePatternDraft(saved);
   const { leave, question: leaveQuestion } = useLeaving(isChanged);
   const write = useWrite();
   const [wasSavePressed, setWasSavePressed] = useState(false);
@@ -73,11 +74,7 @@ export const PatternEditorScreen = ({ route }: PhoneScreenProps<'PatternEditor'>
       }
     >
       <Card>
-        <View style={styles.drawing}>
-          {check.phases && (
-            <BreathLine phases={check.phases} width={250} height={styles.drawing.height} hasTaps />
-          )}
-        </View>
+        <BreathLine phases={drawnPhases} width={250} height={72} hasTaps />
         <InputField
           label={t('editor.name')}
           value={draft.name}

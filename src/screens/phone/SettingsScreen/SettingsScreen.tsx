@@ -12,6 +12,7 @@ import { useWrite } from '@src/data/store';
 import { usePhoneRuntime, useSettings } from '@src/state/useRuntime';
 
 import type { PhoneScreenProps } from '../../routes';
+import { OwnPatterns } from '../OwnPatterns';
 import { DataCard } from './components/DataCard';
 import { EveningCard } from './components/EveningCard';
 import { HealthCard } from './components/HealthCard';
@@ -40,6 +41,7 @@ export const SettingsScreen = ({ navigation }: PhoneScreenProps<'Settings'>): Re
         onChange={change}
         onLesson={() => navigation.navigate('Lesson')}
       />
+      <OwnPatterns />
       <Card title={t('settings.theme.title')}>
         <Choices
           label={t('settings.theme.title')}

@@ -1,11 +1,11 @@
 import { themedStyles } from '@src/theme/themedStyles';
 
-export const useStyles = themedStyles(({ palette, isWatch }) => ({
-  // On a phone the controls keep clear of where Start was, so that a double tap cannot reach them.
+export const useStyles = themedStyles(({ palette, layout, isWatch }) => ({
+  // The controls keep clear of where Start was, so that a double tap cannot reach them.
   screen: {
     flex: 1,
-    paddingTop: isWatch ? 8 : 64,
-    paddingBottom: isWatch ? 9 : 120,
+    paddingTop: isWatch ? 6 : 64,
+    paddingBottom: isWatch ? 21 : 120,
     backgroundColor: palette.ground,
   },
   stage: { flex: 1 },
@@ -16,5 +16,5 @@ export const useStyles = themedStyles(({ palette, isWatch }) => ({
     paddingHorizontal: 20,
     paddingTop: 16,
   },
-  controls: { flexDirection: 'row', justifyContent: 'center', gap: isWatch ? 8 : 40 },
+  controls: { flexDirection: 'row', justifyContent: 'center', gap: isWatch ? layout.target : 16 },
 }));

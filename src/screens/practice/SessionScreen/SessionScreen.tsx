@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { RoundButton } from '@src/components/ui/PillButton';
+import { PillButton, RoundButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { Touchable } from '@src/components/ui/Touchable';
 import { useBackButton } from '@src/components/useBackButton';
@@ -17,6 +17,12 @@ import { Darkness } from '../Darkness';
 import { Ring } from './components/Ring';
 import { useStyles } from './SessionScreen.styles';
 
+const Warning = ({ text }: { text: string }): ReactNode => (
+  <ThemedText role="alert" aria-live="polite" variant="caption" tone="ink" isCentred>
+    {text}
+  </ThemedText>
+);
+
 const Words = ({ live: { session, timeline, snapshot } }: { live: LiveSession }): ReactNode => {
   const { t } = useTranslation();
   const step = stepAt(timeline, snapshot.activeMs);
@@ -29,6 +35,7 @@ const Words = ({ live: { session, timeline, snapshot } }: { live: LiveSession })
       <ThemedText variant="caption" tone="ink" isCentred>
         {t('units.partOf', { part: (step?.cycle ?? 0) + 1, whole: session.cycles })}
       </ThemedText>
+      {!snapshot.hasHaptics && <Warning text={t('session.noHaptics')} />}
     </>
   );
 };
@@ -42,6 +49,7 @@ const Session = ({ live }: { live: LiveSession }): ReactNode => {
   const { status, pauseReason, hasHaptics } = live.snapshot;
   const isPaused = status === 'paused';
   const isDark = isInTheDark(live);
+  const Button = device === 'watch' ? RoundButton : PillButton;
 
   const pause = (): void => player.pause('user');
   const resume = (): void => {
@@ -59,13 +67,11 @@ const Session = ({ live }: { live: LiveSession }): ReactNode => {
   const stage = (): ReactNode => {
     const words = <Words live={live} />;
     const why = pauseReason && pauseReason !== 'user' && t(`session.pausedBy.${pauseReason}`);
-    if (why || !hasHaptics || (isDark && isPaused)) {
+    if (why || (isDark && isPaused)) {
       return (
         <ScrollView contentContainerStyle={styles.notes}>
           {words}
-          <ThemedText role="alert" aria-live="polite" variant="caption" isCentred>
-            {why || (!hasHaptics && t('session.noHaptics'))}
-          </ThemedText>
+          {why && <Warning text={why} />}
         </ScrollView>
       );
     }
@@ -87,8 +93,8 @@ const Session = ({ live }: { live: LiveSession }): ReactNode => {
     <View style={styles.screen}>
       <View style={styles.stage}>{stage()}</View>
       <View style={styles.controls}>
-        <RoundButton glyph="square" label={t('session.end')} onPress={player.end} />
-        <RoundButton
+        <Button glyph="square" label={t('session.end')} onPress={player.end} />
+        <Button
           look={isPaused ? 'primary' : 'quiet'}
           glyph={isPaused ? 'play' : 'pause'}
           label={t(isPaused ? 'session.resume' : 'session.pause')}

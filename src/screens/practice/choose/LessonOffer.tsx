@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@src/components/layout/Card';
-import { Titled } from '@src/components/layout/Titled';
 import { Notice } from '@src/components/ui/Notice';
 import { PillButton } from '@src/components/ui/PillButton';
-import { Touchable } from '@src/components/ui/Touchable';
+import { ThemedText } from '@src/components/ui/ThemedText';
 import { useWrite } from '@src/data/store';
 import { useSettings } from '@src/state/useRuntime';
 
@@ -16,10 +15,12 @@ export const LessonOffer = ({ onOpen }: { onOpen: () => void }): ReactNode => {
   if (useSettings().wasLessonOffered) return null;
   return (
     <Card>
-      <Touchable label={`${t('lesson.title')}. ${t('lesson.offer')}`} onPress={onOpen}>
-        <Titled title={t('lesson.title')} caption={t('lesson.offer')} />
-      </Touchable>
+      <ThemedText tone="inkSoft" isCentred>
+        {t('lesson.offer')}
+      </ThemedText>
+      <PillButton label={t('lesson.title')} onPress={onOpen} />
       <PillButton
+        look="bare"
         label={t('lesson.notNow')}
         onPress={() => write.mutate((db) => db.settings.update({ wasLessonOffered: true }))}
       />

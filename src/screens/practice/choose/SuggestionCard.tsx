@@ -19,7 +19,8 @@ interface SuggestionCardProps {
 export const SuggestionCard = ({ suggestion, onChoose }: SuggestionCardProps): ReactNode => {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isWatch } = useTheme();
+  const { isWatch, palette } = useTheme();
+  const tone = palette.isDark ? 'accent' : 'onAccent';
   const pattern = BUILT_IN[suggestion.patternId];
   const name = useFormats().patternName(pattern);
   const reason = t('home.reason', {
@@ -34,11 +35,11 @@ export const SuggestionCard = ({ suggestion, onChoose }: SuggestionCardProps): R
       onPress={() => onChoose(pattern)}
       style={styles.card}
     >
-      <BreathLine phases={pattern.phases} tone="onAccent" {...line} />
-      <ThemedText variant="figure" tone="onAccent" isCentred>
+      <BreathLine phases={pattern.phases} tone={tone} {...line} />
+      <ThemedText variant="figure" tone={tone} isCentred>
         {name}
       </ThemedText>
-      <ThemedText variant={isWatch ? 'caption' : 'body'} tone="onAccent" isCentred>
+      <ThemedText variant={isWatch ? 'caption' : 'body'} tone={tone} isCentred>
         {reason}
       </ThemedText>
     </Touchable>
@@ -52,6 +53,7 @@ const useStyles = themedStyles(({ palette, layout, isWatch }) => ({
     paddingHorizontal: 6,
     paddingVertical: isWatch ? 10 : 26,
     borderRadius: layout.radius + 6,
-    backgroundColor: palette.accent,
+    // A slab of the accent would dazzle in a dark room.
+    backgroundColor: palette.isDark ? palette.accentWash : palette.accent,
   },
 }));

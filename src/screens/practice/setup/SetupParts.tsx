@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@src/components/layout/Card';
 import { Notice } from '@src/components/ui/Notice';
-import { PillButton } from '@src/components/ui/PillButton';
+import { PillButton, RoundButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { Toggle } from '@src/components/ui/Toggle';
 import { isDriftOff } from '@src/core/patterns/driftOff';
@@ -24,7 +24,8 @@ export const Timings = ({ setup: { plan, totalMs } }: PartProps): ReactNode => {
   const length = formats.duration(Math.min(totalMs, SESSION_RULES.capMs) / 1000);
   return (
     <ThemedText variant={useTheme().isWatch ? 'caption' : 'body'} tone="inkSoft" isCentred>
-      {!isDriftOff(id) && `${formats.timings(phases)}\n`}
+      {isDriftOff(id) ? t('setup.driftOff') : formats.timings(phases)}
+      {'\n'}
       {t('setup.length', { length })}
     </ThemedText>
   );
@@ -34,21 +35,17 @@ export const SetupNotices = ({ setup }: PartProps): ReactNode => {
   const { t } = useTranslation();
   return (
     <>
-      {isDriftOff(setup.plan.pattern.id) && <Notice text={t('setup.driftOff')} />}
       {!isLongEnoughToSave(setup.totalMs) && <Notice text={t('setup.tooShort')} />}
       {setup.totalMs > SESSION_RULES.capMs && <Notice text={t('setup.capped')} />}
+      {setup.hasStartFailed && <Notice isProblem text={t('setup.startFailed')} />}
     </>
   );
 };
 
 export const StartButton = ({ setup }: PartProps): ReactNode => {
   const { t } = useTranslation();
-  return (
-    <>
-      <PillButton look="primary" glyph="play" label={t('setup.start')} onPress={setup.start} />
-      {setup.hasStartFailed && <Notice isProblem text={t('setup.startFailed')} />}
-    </>
-  );
+  const Button = useTheme().isWatch ? RoundButton : PillButton;
+  return <Button look="primary" glyph="play" label={t('setup.start')} onPress={setup.start} />;
 };
 
 export const HapticOnlyChoice = ({ setup: { plan, isLocked, choose } }: PartProps): ReactNode => {

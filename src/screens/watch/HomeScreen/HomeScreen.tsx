@@ -32,9 +32,9 @@ export const HomeScreen = ({ navigation }: WatchScreenProps<'Home'>): ReactNode 
 
   return (
     <WatchPage title={t('common.appName')}>
+      <StorageNotices />
       {isBedtimeNow && <BedtimeBadge />}
       <SuggestionCard suggestion={suggestion} onChoose={choose} />
-      <StorageNotices />
       <RowCard label={t('garden.title')} onPress={() => navigation.navigate('Garden')}>
         <Plant stage={4} width={28} />
         <Titled title={t('garden.title')} />

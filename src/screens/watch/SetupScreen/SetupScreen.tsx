@@ -27,7 +27,6 @@ export const SetupScreen = ({ route: { params } }: WatchScreenProps<'Setup'>): R
   return (
     <WatchPage title={formats.patternName(params.pattern)} isCrownTaken={hasCrown} hasBack>
       <Timings setup={setup} />
-      <StartButton setup={setup} />
       {!isDriftOff(params.pattern.id) && (
         <CycleCounter
           label={t('setup.cycles')}
@@ -37,6 +36,7 @@ export const SetupScreen = ({ route: { params } }: WatchScreenProps<'Setup'>): R
         />
       )}
       <SetupNotices setup={setup} />
+      <StartButton setup={setup} />
       <HapticOnlyChoice setup={setup} />
     </WatchPage>
   );

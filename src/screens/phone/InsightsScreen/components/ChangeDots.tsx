@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, Rect } from 'react-native-svg';
 
-import { scale } from '@src/components/drawings/curve';
+import { scale } from '@src/components/drawings/scale';
 import { Picture } from '@src/components/drawings/Picture';
 import { signedBpm } from '@src/core/heart/bpm';
 import type { PatternTotals } from '@src/core/insights/totals';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { G, Rect, Text } from 'react-native-svg';
 
-import { scale } from '@src/components/drawings/curve';
+import { scale } from '@src/components/drawings/scale';
 import { Picture } from '@src/components/drawings/Picture';
 import { Card } from '@src/components/layout/Card';
 import { ThemedText } from '@src/components/ui/ThemedText';
@@ -22,6 +22,13 @@ export const WeeklyBars = ({ weeks }: { weeks: WeekMinutes[] }): ReactNode => {
   const minutes = weeks.map((week) => week.minutes);
   const toHeight = scale([0, Math.max(...minutes)], [3, HEIGHT - 16]);
 
+  if (minutes.every((value) => value === 0)) {
+    return (
+      <Card title={t('insights.weekly')}>
+        <ThemedText tone="inkSoft">{t('insights.weeklyEmpty')}</ThemedText>
+      </Card>
+    );
+  }
   return (
     <Card title={t('insights.weekly')}>
       <Picture

@@ -43,6 +43,7 @@ export const PhaseCard = ({
       <Choices
         label={title}
         options={PHASE_KINDS}
+        isGrid
         labelOf={(kind) => t(`phases.${kind}.name`)}
         value={phase.kind}
         onChange={(kind) => onChange({ ...phase, kind })}

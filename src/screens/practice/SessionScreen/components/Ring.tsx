@@ -45,7 +45,9 @@ export const Ring = ({ live, children }: { live: LiveSession; children: ReactNod
           />
         </Svg>
       </Animated.View>
-      <View accessible>{children}</View>
+      <View accessible style={{ maxWidth: size * 1.15 || undefined }}>
+        {children}
+      </View>
     </View>
   );
 };
