@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod/v3';
 
 import { isValidBedtimeStart } from '@src/core/bedtime/bedtime';
@@ -17,10 +18,9 @@ import {
   THEME_CHOICES,
   type Settings,
 } from '@src/core/settings/settings';
-import type { SessionPayload } from '@src/core/sync/change';
 import { TIME_OF_DAY_FORMAT } from '@src/core/time/timeOfDay';
 
-import type { Schema } from './json';
+import { listOf, type Schema } from './json';
 
 const CAP_SECONDS = SESSION_RULES.capMs / 1000;
 const MAX_SAMPLES = CAP_SECONDS / HEART_RULES.sampleEverySeconds + 1;
@@ -31,7 +31,13 @@ export const idSchema = z.string().regex(/^[!-~]{1,64}$/);
 export const deviceSchema = z.enum(['phone', 'watch']);
 export const finiteSchema = z.number().finite();
 
-const instantSchema = z.string().datetime({ precision: 3 });
+const utcSchema = z.string().datetime({ precision: 3 });
+// Some JSON tools write times again in their own zone as they save a file.
+const zonedSchema = z
+  .string()
+  .regex(/:\d\d(\.\d+)?(Z|[+-]\d\d:?\d\d)$/)
+  .transform((text) => parseISO(text).toJSON());
+const instantSchema = utcSchema.or(zonedSchema.pipe(utcSchema));
 const cyclesSchema = z.number().int().min(0).max(CAP_SECONDS);
 const bpmFigureSchema = z.number().min(-1000).max(1000).nullable();
 
@@ -85,16 +91,13 @@ export const sessionSchema = z.object({
 const isBetween = (value: unknown, min: number, max: number): boolean =>
   typeof value === 'number' && value >= min && value <= max;
 
-const isSample = (pair: unknown): boolean =>
+const isSample = (pair: unknown): pair is [number, number] =>
   Array.isArray(pair) &&
   pair.length === 2 &&
   isBetween(pair[0], 0, MAX_SECONDS) &&
   isBetween(pair[1], HEART_RULES.minBpm, HEART_RULES.maxBpm);
 
-// One predicate, since a schema for each pair would take most of the time of reading a month.
-export const samplesSchema = z.custom<SessionPayload['samples']>(
-  (pairs) => Array.isArray(pairs) && pairs.length <= MAX_SAMPLES && pairs.every(isSample),
-);
+export const samplesSchema = listOf(isSample).refine(({ length }) => length <= MAX_SAMPLES);
 
 export const settingsSchema = z.object({
   reminderOn: z.boolean(),

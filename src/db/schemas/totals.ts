@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import type { HistoryTotals } from '@src/core/insights/totals';
 
-import type { Schema } from './json';
+import { listOf, type Schema } from './json';
 import { sessionSchema } from './records';
 
 const moments = z.object({ count: z.number(), sum: z.number(), sumOfSquares: z.number() });
@@ -16,7 +16,7 @@ export const totalsSchema: Schema<HistoryTotals> = z.object({
     sessionSchema.pick({ patternId: true, customPattern: true }).extend({
       key: z.string(),
       changes: moments,
-      latestChanges: z.array(z.number()),
+      latestChanges: listOf((change) => typeof change === 'number'),
       evidence: moments,
       checkpoints: z.array(moments),
       ratings: moments,

@@ -2,14 +2,18 @@ import { z } from 'zod/v3';
 
 import { isWaiting, type Row } from '@src/core/sync/merge';
 
+import { listOf } from '../schemas/json';
 import { KEYS } from './keys';
 import type { Link } from './link';
 import type { Values } from './values';
 
+const isCount = (pair: unknown): pair is [shard: string, count: number] =>
+  Array.isArray(pair) && typeof pair[0] === 'string' && Number.isInteger(pair[1]);
+
 const indexSchema = z.object({
   peerId: z.string().nullable(),
-  withSessions: z.array(z.string()),
-  waiting: z.record(z.number().int().positive()),
+  withSessions: listOf((shard) => typeof shard === 'string'),
+  waiting: listOf(isCount),
   /** Shards that may have been written since. They are counted again at launch. */
   unsure: z.array(z.string()),
 });
@@ -40,7 +44,7 @@ export const createShardIndex = (values: Values, link: Link): ShardIndex => {
     await values.write(KEYS.index, {
       peerId,
       withSessions,
-      waiting: Object.fromEntries(waiting),
+      waiting: [...waiting],
       unsure,
     });
     storedUnsure = unsure;
@@ -66,7 +70,7 @@ export const createShardIndex = (values: Values, link: Link): ShardIndex => {
       const isUsable = stored?.peerId === peerId;
       if (isUsable) {
         ({ withSessions, unsure: storedUnsure } = stored);
-        waiting = new Map(Object.entries(stored.waiting));
+        waiting = new Map(stored.waiting);
       }
       await readAll(isUsable ? stored.unsure : null);
       countedFor = { peerId };

@@ -9,7 +9,7 @@ import { CSV_HEADER, csvLines } from '@src/core/transfer/csv';
 import { monthsOf, readMonth } from '../services/history';
 import type { Store } from '../store/store.types';
 import { paced, type Pace } from './pacer';
-import { readBackup } from './readBackup';
+import { changeOf, readBackup } from './readBackup';
 import type { RestoreResult, TransferService } from './transfer.types';
 
 /** How much of a restore's progress is the reading of the file. */
@@ -45,23 +45,26 @@ export const createTransferService = (store: Store, clock: Clock): TransferServi
     });
 
   const restore = async (file: PickedFile, pace: Pace): Promise<RestoreResult> => {
-    const changes = await readBackup(file, (fraction) => pace(fraction * READING_SHARE));
-    if (typeof changes === 'string') return { isRestored: false, cause: changes };
+    const records = await readBackup(file, (fraction) => pace(fraction * READING_SHARE));
+    if (typeof records === 'string') return { isRestored: false, cause: records };
 
-    const groups = [...groupByShard(changes).values()];
+    const groups = [...groupByShard(records).values()];
     const nowMs = clock.now().getTime();
     let sessionsAdded = 0;
+    let sessionsInFile = 0;
     await store.write(async () => {
       for (const [index, group] of groups.entries()) {
         await pace(READING_SHARE + ((1 - READING_SHARE) * index) / groups.length);
-        await shards.apply(group, (row, saved) => {
+        await shards.apply(group, (row, record) => {
+          const saved = changeOf(record);
           const restored = restoreRow(row, saved, nowMs);
+          if (isSession(saved)) sessionsInFile += 1;
           if (isSession(restored.change) && !isSession(row?.change)) sessionsAdded += 1;
           return restored;
         });
       }
     });
-    return { isRestored: true, sessionsAdded, sessionsInFile: changes.filter(isSession).length };
+    return { isRestored: true, sessionsAdded, sessionsInFile };
   };
 
   return {
