@@ -72,8 +72,8 @@ export const createOracle = (nowMs: () => number) => {
       const fact = setValue(key, value, device);
       if (device === 'phone' && fact.isThere === 'no') fact.isThere = 'maybe';
     },
-    deleted: (key: string, device: DeviceKind) => {
-      Object.assign(touch(key, device), { isDeleted: 'yes', wasEverDeleted: true });
+    deleted: (key: string) => {
+      Object.assign(touch(key, 'phone'), { isDeleted: 'yes', wasEverDeleted: true });
     },
     deletedAll: (phoneView: View) => {
       for (const [key, fact] of facts) {

@@ -4,7 +4,7 @@ import { addToTotals, NO_TOTALS } from '@src/core/insights/totals';
 import { CALM_RATINGS } from '@src/core/session/session';
 import { DEFAULT_SETTINGS } from '@src/core/settings/settings';
 
-import { createWorld, Device, idle } from '../helpers/db/device';
+import { createWatch, createWorld, Device, idle } from '../helpers/db/device';
 import { DAY_MS, HOUR_MS, MINUTE_MS, ownPattern, sessionRecord } from '../helpers/db/records';
 import { createLossyLink } from './lossyLink';
 import { createOracle, type View } from './oracle';
@@ -24,13 +24,13 @@ const viewOf = async (device: Device): Promise<View> => {
 };
 
 /** Plays one random history on two real databases. Throws if they end unlike, or wrong. */
-export const simulate = async (seed: number) => {
+export const simulate = async (seed: number, watchOf = createWatch) => {
   const random = createRandom(seed);
   const world = createWorld();
   const link = createLossyLink(world, random);
   const oracle = createOracle(() => world.time.now);
   const phone = new Device('phone', world, link.phone);
-  const watch = new Device('watch', world, link.watch);
+  const watch = watchOf(world, link.watch);
   const backups: { text: string; restored: (before: View) => void }[] = [];
   const verdicts = { certain: 0, inDoubt: 0 };
 
@@ -88,11 +88,11 @@ export const simulate = async (seed: number) => {
       await db.sessions.rate(session, rating);
       oracle.rated(session.id, rating, kind);
     },
-    deleteSession: async ({ db, kind, contents }) => {
-      const session = random.pick((await contents()).sessions);
+    deleteSession: async () => {
+      const session = random.pick((await phone.contents()).sessions);
       if (!session) return;
-      await db.sessions.remove(session);
-      oracle.deleted(session.id, kind);
+      await phone.db.sessions.remove(session);
+      oracle.deleted(session.id);
     },
     changeSetting: async ({ db, kind }) => {
       const [field, time] = [
@@ -112,7 +112,7 @@ export const simulate = async (seed: number) => {
       const pattern = random.pick(await phone.db.patterns.list());
       if (!pattern) return;
       await phone.db.patterns.remove(pattern.id);
-      oracle.deleted(pattern.id, 'phone');
+      oracle.deleted(pattern.id);
     },
     deleteAll: async () => {
       oracle.deletedAll(await viewOf(phone));

@@ -120,3 +120,6 @@ export class Device {
 
   restore = (text: string) => this.db.transfer.restore(pickedFile(text), () => {});
 }
+
+export const createWatch = (world: World, channel: SyncChannel) =>
+  new Device('watch', world, channel);

@@ -1,13 +1,13 @@
 import { createMemoryLink } from '../../../dev/standIns/memoryLink';
-import { createWorld, Device, idle } from './device';
+import { createWatch, createWorld, Device, idle } from './device';
 import { DAY_MS, MINUTE_MS, ownPattern, sessionRecord, START_MS } from './records';
 
 /** A phone and a watch that have met. */
-export const createPair = async (watchSkewMs = 0) => {
+export const createPair = async (watchSkewMs = 0, watchOf = createWatch) => {
   const world = createWorld();
   const link = createMemoryLink();
   const phone = new Device('phone', world, link.phone);
-  const watch = new Device('watch', world, link.watch);
+  const watch = watchOf(world, link.watch);
   watch.skewMs = watchSkewMs;
   await phone.launch();
   await watch.launch();
