@@ -102,7 +102,7 @@ describe('the Apple Watch app', () => {
     expect(info().UIAppFonts).toEqual(['Quicksand_600SemiBold.ttf']);
     expect(files).toEqual(
       expect.arrayContaining([
-        'Models/Runtime/BackgroundSession.swift',
+        'App/LulltapApp.swift',
         'ConnectivitySession.swift',
         'Core/LinkInbox.swift',
         'Quicksand_600SemiBold.ttf',
@@ -126,6 +126,16 @@ describe('the complication', () => {
 
     expect(watch.embeds).toEqual([['LulltapComplication.appex', PLUGINS_FOLDER, '']]);
     expect(watch.buildsFirst).toEqual(['LulltapComplication']);
+  });
+
+  it('has each text that it names, in both languages', () => {
+    const read = (file: string) => prebuild('ios').text(`targets/watchComplication/${file}`);
+    const sources = targetOf('LulltapComplication').files.filter((file) => file.endsWith('.swift'));
+    const named = sources.flatMap((file) => read(file).match(/(?<=Text\(")[^"]+/g) ?? []);
+    const { strings } = JSON.parse(read('Localizable.xcstrings'));
+
+    expect(new Set(named)).toEqual(new Set(Object.keys(strings)));
+    for (const key of named) expect(Object.keys(strings[key].localizations)).toEqual(['en', 'pt']);
   });
 
   it("is a watchOS widget under the watch app's id, with no entitlement", () => {
