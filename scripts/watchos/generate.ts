@@ -1,9 +1,10 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 
+import { presentationFiles } from './presentation';
 import { ruleFiles } from './rules';
 
-const stale = [...ruleFiles()].filter(
+const stale = [...ruleFiles(), ...presentationFiles()].filter(
   ({ path, text }) => !existsSync(path) || readFileSync(path, 'utf8') !== text,
 );
 

@@ -19,3 +19,4 @@ run('Generated files', 'tsx', 'scripts/watchos/generate.ts', '--check');
 run('Syntax', 'swift', '-frontend', '-parse', '-swift-version', '5', ...sources);
 run('Format', 'swift', 'format', 'lint', '--strict', '--parallel', 'Package.swift', ...sources);
 run('Swift tests', 'swift', 'test');
+run('Swift against TypeScript', 'jest', '--config', 'tests/watchos/agreement/jest.config.js');
