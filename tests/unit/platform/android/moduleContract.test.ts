@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { HEALTH_TIMEOUT_MS } from '@src/core/health/healthReader';
 import { BACKGROUND_TASK, WAKE_REASONS } from '@src/platform/android/backgroundTask';
 import { heartPermissionFor } from '@src/platform/android/wearHealth';
 
@@ -84,11 +85,24 @@ it.each(['Waveform', 'ServiceCue', 'ServiceRun', 'NotificationTexts'])(
   },
 );
 
+it('every record has the empty constructor that lets Expo build it without searching', () => {
+  const records = kotlin(SHARED, 'app.lulltap.shared.player.Records');
+
+  expect(all(records, /@Field val (\w+): \S+ = /g)).toEqual(all(records, /@Field val (\w+)/g));
+});
+
 it('Kotlin starts the task that TypeScript registers, for reasons that it knows', () => {
   const worker = kotlin(SHARED, 'app.lulltap.shared.SaveAndSendWorker');
 
   expect(all(worker, /val TASK = "(\w+)"/g)).toEqual([BACKGROUND_TASK]);
   expect(all(worker, /^ {2}[A-Z_]+\("(\w+)"\)/gm)).toEqual([...WAKE_REASONS].sort());
+});
+
+it("the phone's service outlasts a run by as long as reading its heart rate may take", () => {
+  const service = kotlin(SHARED, 'app.lulltap.shared.player.SessionService');
+  const [stayMs = ''] = all(service, /val HEALTH_READ_MS = ([\d_]+)/g);
+
+  expect(Number(stayMs.replaceAll('_', ''))).toBe(HEALTH_TIMEOUT_MS);
 });
 
 it('the listener is registered for the path that messages are sent to', () => {
