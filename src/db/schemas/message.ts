@@ -4,9 +4,7 @@ import { byteLength, SYNC_RULES, type SyncMessage } from '@src/core/sync/message
 
 import { changeSchema, versionSchema } from './change';
 import { parseJson, type Schema } from './json';
-import { figuresSchema, idSchema } from './records';
-
-const wallMsSchema = z.number().int().safe();
+import { figuresSchema, idSchema, wallMsSchema } from './records';
 
 const envelope = z.object({
   format: z.literal(SYNC_RULES.format),

@@ -30,6 +30,7 @@ const MAX_SECONDS = 2 * CAP_SECONDS;
 export const idSchema = z.string().regex(/^[!-~]{1,64}$/);
 export const deviceSchema = z.enum(['phone', 'watch']);
 export const finiteSchema = z.number().finite();
+export const wallMsSchema = z.number().int().safe();
 
 const utcSchema = z.string().datetime({ precision: 3 });
 // Some JSON tools write times again in their own zone as they save a file.
@@ -116,5 +117,5 @@ export const figuresSchema: Schema<FiguresReport> = z.object({
   hrvMedianMs: finiteSchema.nullable(),
   sleepHours: finiteSchema.nullable(),
   activeKcal: finiteSchema.nullable(),
-  readAtMs: finiteSchema,
+  readAtMs: wallMsSchema,
 });

@@ -69,12 +69,14 @@ export const createReceiver = (
   };
 
   const apply = async (message: SyncMessage, nowMs: number): Reply => {
-    const { from } = message;
+    const { from, to } = message;
     switch (message.type) {
       case 'hello':
         sender.reset();
         return null;
       case 'changes':
+        // What was sent to an earlier phone may since have been cleared. The watch sends what holds.
+        if (device === 'phone' && to !== null && to !== link.current().installId) return null;
         await shards.apply(message.changes, (row, change) => receiveRow(row, change, from, nowMs));
         return { type: 'ack', messageId: message.id, saved: message.changes.map(versionOf) };
       case 'ack':

@@ -89,6 +89,24 @@ describe('Delete all', () => {
     expect(await shared()).toMatchObject({ sessions, settings: { bedtimeStart: '23:15' } });
   });
 
+  it('on an old phone is not undone by a late message that reaches the new one', async () => {
+    const { phone, watch, setConnected, shared } = await createUsedPair();
+    const [{ sessions }, backup] = [await shared(), await phone.backUp()];
+    watch.sent = [];
+    await watch.db.sessions.rate(sessions[1], 1);
+    await idle();
+    const [rating] = watch.sent;
+    await phone.db.deleteAll();
+    await setConnected(false);
+    watch.stop();
+    await phone.reinstall();
+    await phone.restore(backup);
+    await setConnected(true);
+    await watch.channel.send(rating);
+    await watch.launch();
+    expect((await shared()).sessions).toEqual(sessions);
+  });
+
   it('on a new phone also clears what only the watch still holds', async () => {
     const { phone, setConnected, shared } = await createUsedPair();
     await setConnected(false);
