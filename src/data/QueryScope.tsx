@@ -1,8 +1,11 @@
 import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import type { Clock } from '@src/core/ports/clock';
 import type { ChangeTopic } from '@src/db/database.types';
 import { useRuntime } from '@src/state/useRuntime';
+
+import { createRefresher } from './refresher';
 
 // By default each result waits for a timer, which costs a frame and stops with Android's activity.
 notifyManager.setScheduler(queueMicrotask);
@@ -16,22 +19,16 @@ const createClient = (): QueryClient =>
     },
   });
 
-/** However many changes arrive while a topic is being read, it is read just once more. */
-const createRefresher = (client: QueryClient): ((topic: ChangeTopic) => void) => {
-  const reading = new Set<ChangeTopic>();
-  const outdated = new Set<ChangeTopic>();
-  const read = async (topic: ChangeTopic): Promise<void> => {
-    const filter = topic === 'cleared' ? {} : { queryKey: [topic] };
-    reading.add(topic);
-    while (outdated.delete(topic)) {
+const refreshByTopic = (client: QueryClient, clock: Clock): ((topic: ChangeTopic) => void) => {
+  const refreshers: Partial<Record<ChangeTopic, () => void>> = {};
+  return (topic) => {
+    refreshers[topic] ??= createRefresher(async () => {
+      const filter = topic === 'cleared' ? {} : { queryKey: [topic] };
+      // A first read that is still under way may have missed the change.
       await client.cancelQueries(filter);
       await client.invalidateQueries(filter);
-    }
-    reading.delete(topic);
-  };
-  return (topic) => {
-    outdated.add(topic);
-    if (!reading.has(topic)) void read(topic);
+    }, clock);
+    refreshers[topic]();
   };
 };
 
@@ -40,7 +37,7 @@ export const QueryScope = ({ children }: { children: ReactNode }): ReactNode => 
   const [client] = useState(createClient);
 
   useEffect(() => {
-    const refresh = createRefresher(client);
+    const refresh = refreshByTopic(client, services.clock);
     const stopChanges = db.subscribe(refresh);
     const stopReturns = services.lifecycle.subscribe((presence) => {
       if (presence === 'active') refresh('figures');
