@@ -36,8 +36,11 @@ export const openPhoneRuntime = oncePerServices(
     const runtime = await startRuntime(services, db);
 
     const shareFigures = async (): Promise<void> => {
-      const figures = (await runtime.health.figures()) ?? NO_FIGURES;
-      await db.sync.sendFigures({ ...figures, readAtMs: services.clock.now().getTime() });
+      const figures = await runtime.health.figures();
+      // A store gives nothing while the phone is locked, which is no reason for the watch to forget.
+      if (figures && Object.values(figures).every((figure) => figure === null)) return;
+      const readAtMs = services.clock.now().getTime();
+      await db.sync.sendFigures({ ...(figures ?? NO_FIGURES), readAtMs });
     };
     services.lifecycle.subscribe((presence) => {
       if (presence === 'active') void shareFigures();
