@@ -53,3 +53,21 @@ test('left open past 21:00, midnight and Monday, the apps follow with no restart
   await phone.press('Previous month');
   await expect(phone.button('January 31')).toHaveAccessibleName(/2 minutes/);
 });
+
+for (const [timezoneId, sunday] of [
+  ['America/Los_Angeles', '2027-03-14T12:00:00-07:00'],
+  ['America/Los_Angeles', '2027-11-07T12:00:00-08:00'],
+  ['America/Santiago', '2027-09-05T12:00:00-03:00'],
+]) {
+  test.describe(`as the clocks change in ${timezoneId} on ${sunday.slice(0, 10)}`, () => {
+    test.use({ timezoneId });
+
+    test('the week has seven plots', async ({ app }) => {
+      await app.open(sunday);
+      await app.watch.complete('Sigh', 21);
+      await app.watch.press('Done', 'Garden');
+      await expect(app.watch.picture('stage')).toHaveText([...'MTWTFSS']);
+      await expect(app.watch.picture('Sunday: 1 minute')).toBeVisible();
+    });
+  });
+}
