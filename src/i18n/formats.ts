@@ -49,8 +49,10 @@ export const createFormats = (t: TFunction, tag: string, is24Hour: boolean | nul
     number: (value) => numbers.format(value),
     duration: (total) => {
       const [minutes, seconds] = [Math.floor(total / 60), Math.floor(total % 60)];
-      if (minutes === 0) return t('units.seconds', { seconds });
-      return t(seconds === 0 ? 'units.minutes' : 'units.minutesSeconds', { minutes, seconds });
+      const whole = seconds === 0 ? 'units.minutes' : 'units.minutesSeconds';
+      const text = t(minutes === 0 ? 'units.seconds' : whole, { minutes, seconds });
+      // A line never breaks between a number and its unit.
+      return text.replace(/(\d) /g, '$1\u00A0');
     },
     month: (key) => month(`${key}-01`),
     longDay: dates({ day: 'numeric', month: 'long', year: 'numeric' }),

@@ -16,5 +16,11 @@ export const useStyles = themedStyles(({ palette, layout, isWatch }) => ({
     paddingHorizontal: 20,
     paddingTop: 16,
   },
-  controls: { flexDirection: 'row', justifyContent: 'center', gap: isWatch ? layout.target : 16 },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: isWatch ? layout.target : layout.gap,
+    paddingHorizontal: layout.padding,
+  },
 }));

@@ -32,10 +32,13 @@ const Words = ({ live: { session, timeline, snapshot } }: { live: LiveSession })
       <ThemedText variant={useTheme().isWatch ? 'title' : 'figure'} isCentred>
         {snapshot.status === 'paused' ? t('session.paused') : phase}
       </ThemedText>
-      <ThemedText variant="caption" tone="ink" isCentred>
-        {t('units.partOf', { part: (step?.cycle ?? 0) + 1, whole: session.cycles })}
-      </ThemedText>
-      {!snapshot.hasHaptics && <Warning text={t('session.noHaptics')} />}
+      {snapshot.hasHaptics ? (
+        <ThemedText variant="caption" tone="ink" isCentred>
+          {t('units.partOf', { part: (step?.cycle ?? 0) + 1, whole: session.cycles })}
+        </ThemedText>
+      ) : (
+        <Warning text={t('session.noHaptics')} />
+      )}
     </>
   );
 };

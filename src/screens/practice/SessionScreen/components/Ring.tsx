@@ -9,6 +9,7 @@ import { useTheme } from '@src/theme/ThemeScope';
 import { useFullness, useReduceMotion } from './useFullness';
 
 const MAX_SIZE = 300;
+const MIN_WORDS_WIDTH = 136;
 
 export const Ring = ({ live, children }: { live: LiveSession; children: ReactNode }): ReactNode => {
   const { palette } = useTheme();
@@ -45,7 +46,7 @@ export const Ring = ({ live, children }: { live: LiveSession; children: ReactNod
           />
         </Svg>
       </Animated.View>
-      <View accessible style={{ maxWidth: size * 1.15 || undefined }}>
+      <View accessible style={{ maxWidth: Math.max(size * 0.9, MIN_WORDS_WIDTH) }}>
         {children}
       </View>
     </View>
