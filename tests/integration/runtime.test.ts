@@ -1,6 +1,4 @@
-import { createEmitter } from '@src/core/events/emitter';
 import { BUILT_IN } from '@src/core/patterns/builtInPatterns';
-import { createTimerPlayer } from '@src/core/player/timerPlayer';
 import { planSession } from '@src/core/session/planSession';
 import { DEFAULT_SETTINGS } from '@src/core/settings/settings';
 import { openPhoneRuntime } from '@src/state/phoneRuntime';
@@ -8,50 +6,21 @@ import { openRuntime } from '@src/state/runtime';
 import { readFigures } from '@src/state/suggestion';
 
 import { createMemoryLink } from '../../dev/standIns/memoryLink';
-import { createMemoryStore } from '../../dev/standIns/memoryStore';
 import { createTestClock } from '../helpers/clock';
+import { nothing, plainServices } from '../helpers/services';
 
 const BOX = planSession(BUILT_IN.box, DEFAULT_SETTINGS, new Date(0));
-const nothing = async () => null;
 
 const setUp = () => {
   const { clock, time } = createTestClock();
   const link = createMemoryLink();
-  let idCount = 0;
-  const services = (device) => {
-    const player = () =>
-      createTimerPlayer({
-        clock,
-        haptics: { play: nothing },
-        playsInBackground: device === 'watch',
-      });
-    const figures = {
-      hrvLatest24h: nothing,
-      hrvMedian14d: nothing,
-      sleepHours: nothing,
-      activeKcal: nothing,
-    };
-    return {
-      device,
-      clock,
-      storage: createMemoryStore(),
-      channel: link[device],
-      player: player(),
-      rehearsalPlayer: player(),
-      health: {
-        ...figures,
-        heartRateSamples: nothing,
-        authorization: async () => 'granted',
-        requestAccess: jest.fn(),
-      },
-      lifecycle: createEmitter(),
-      newId: () => `id${(idCount += 1)}`,
-      tones: { play: jest.fn() },
-      reminders: { cancel: jest.fn() },
-      files: { clearLeftovers: jest.fn() },
-    };
+  const phone = {
+    ...plainServices('phone', clock, link.phone),
+    tones: { play: jest.fn() },
+    reminders: { cancel: jest.fn() },
+    files: { clearLeftovers: jest.fn() },
   };
-  return { time, link, phone: services('phone'), watch: services('watch') };
+  return { time, link, phone, watch: plainServices('watch', clock, link.watch) };
 };
 
 const savedOn = ({ db }) => db.sessions.inMonth('2027-01');
@@ -103,6 +72,7 @@ test('an app that restarts under a running player reattaches to it', async () =>
 test('health access is asked for at the first Start, not at launch', async () => {
   const { watch } = setUp();
   watch.health.authorization = async () => 'notAsked';
+  watch.health.requestAccess = jest.fn();
   const { runner } = await openRuntime(watch);
   expect(watch.health.requestAccess).not.toHaveBeenCalled();
   await runner.start(BOX);
