@@ -34,6 +34,8 @@ export const writeWatchFiles = (projectRoot: string, hasWorkoutMode: boolean): v
       CFBundleLocalizations: Object.keys(HEALTH_USAGE_TEXTS),
       UIAppFonts: [fontFile],
       WKBackgroundModes: hasWorkoutMode ? ['mindfulness', 'workout-processing'] : ['mindfulness'],
+      // Apple requires the audio mode of an app that plays haptics during a workout.
+      ...(hasWorkoutMode && { UIBackgroundModes: ['audio'] }),
     }),
   );
   write(`${WATCH_RESOURCES}/${fontFile}`, fs.readFileSync(require.resolve(DISPLAY_FONT)));

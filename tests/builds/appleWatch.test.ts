@@ -78,10 +78,15 @@ describe('the Apple Watch app', () => {
     ]);
   });
 
-  it('has neither the workout mode nor its code with APP_WATCH_WORKOUT=off', () => {
+  it('has the audio mode, which taps need during a workout', () => {
+    expect(targetOf('LulltapWatch').info().UIBackgroundModes).toEqual(['audio']);
+  });
+
+  it('has neither the workout modes nor their code with APP_WATCH_WORKOUT=off', () => {
     const { info, configurations } = targetOf('LulltapWatch', 'iosWithoutWorkout');
 
     expect(info().WKBackgroundModes).toEqual(['mindfulness']);
+    expect(info().UIBackgroundModes).toBeUndefined();
     expect(JSON.stringify(configurations)).not.toContain('WORKOUT_MODE');
   });
 
