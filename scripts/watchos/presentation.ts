@@ -12,7 +12,7 @@ const WATCH_APP = 'targets/watch';
 const wordsInWatchApp = (): Set<string> =>
   new Set(
     readdirSync(WATCH_APP, { recursive: true, encoding: 'utf8' })
-      .filter((file) => file.endsWith('.swift') && !file.includes('Generated'))
+      .filter((file) => file.endsWith('.swift') && !/^Core|Generated/.test(file))
       .flatMap((file) => readFileSync(join(WATCH_APP, file), 'utf8').split(/\W+/)),
   );
 
