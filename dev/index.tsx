@@ -1,6 +1,4 @@
 import '@expo/metro-runtime';
-import './page/page.css';
-import './page/devices.css';
 
 import { registerRootComponent } from 'expo';
 

@@ -32,6 +32,8 @@ export const DevPage = ({ rig }: { rig: Rig }): ReactNode => {
   const hasLargeText = useConditions((now) => now.hasLargeText);
   return (
     <main className="page">
+      <link rel="stylesheet" href="/page.css" precedence="page" />
+      <link rel="stylesheet" href="/devices.css" precedence="page" />
       <style>{TOKENS}</style>
       {hasLargeText && <style>{LARGE_TEXT_RULES}</style>}
       <div className="wrist">
