@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import type { WatchFace } from '@src/state/services';
 import { useTheme } from '@src/theme/ThemeScope';
@@ -12,6 +12,23 @@ interface ScrollMarkProps {
 }
 
 const [TRACK_REACH, THUMB_REACH, INSET] = [24, 7, 3];
+
+/** Rows fade as they scroll past the edge of a round screen. */
+const Rim = (): ReactNode => {
+  const { ground } = useTheme().palette;
+  const id = useId();
+  return (
+    <Svg style={StyleSheet.absoluteFill} viewBox="0 0 100 100">
+      <Defs>
+        <RadialGradient id={id}>
+          <Stop offset="0.86" stopColor={ground} stopOpacity={0} />
+          <Stop offset="1" stopColor={ground} />
+        </RadialGradient>
+      </Defs>
+      <Circle cx={50} cy={50} r={50} fill={`url(#${id})`} />
+    </Svg>
+  );
+};
 
 /** How far down the page is, drawn along the screen's edge: a round one would cut off a straight bar. */
 export const ScrollMark = ({ face, scrolled, range }: ScrollMarkProps): ReactNode => {
@@ -38,6 +55,7 @@ export const ScrollMark = ({ face, scrolled, range }: ScrollMarkProps): ReactNod
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
+      {face.isRound && <Rim />}
       {mark(TRACK_REACH, palette.line)}
       <Animated.View style={[StyleSheet.absoluteFill, { transform: [move] }]}>
         {mark(THUMB_REACH, palette.inkSoft)}
