@@ -7,24 +7,18 @@ export const PRIVACY_URL = 'lulltap://privacy';
 
 export const createPrivacyRequests = (
   linking: Pick<Linking, 'addEventListener' | 'getInitialURL'>,
-): LaunchRequests => {
-  let wasLaunchDelivered = false;
-  return {
-    subscribe: (listener) => {
-      let isListening = true;
-      const deliver = (url: string | null): void => {
-        if (url === PRIVACY_URL) listener();
-      };
-      const links = linking.addEventListener('url', ({ url }) => deliver(url));
-      void linking.getInitialURL().then((url) => {
-        if (!isListening || wasLaunchDelivered) return;
-        wasLaunchDelivered = true;
-        deliver(url);
-      });
-      return () => {
-        isListening = false;
-        links.remove();
-      };
-    },
-  };
-};
+): LaunchRequests => ({
+  subscribe: (listener) => {
+    let isListening = true;
+    const deliver = (url: string | null): void => {
+      if (isListening && url === PRIVACY_URL) listener();
+    };
+    const links = linking.addEventListener('url', ({ url }) => deliver(url));
+    // JavaScript outlives an Android activity, and each new one subscribes with a launch of its own.
+    void linking.getInitialURL().then(deliver);
+    return () => {
+      isListening = false;
+      links.remove();
+    };
+  },
+});

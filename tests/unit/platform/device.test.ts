@@ -81,21 +81,42 @@ test('an id is 21 URL-safe characters, drawn from the given source alone', () =>
   expect(createNewId({ getRandomValues: (zeros) => zeros })()).toMatch(/^(.)\1{20}$/);
 });
 
-test('a privacy link that launched the app reaches one live listener; later ones reach all', async () => {
+const setUpPrivacyLinks = () => {
   const links = createEmitter<{ url: string }>();
+  const getInitialURL = jest.fn<Promise<string | null>, []>();
   const requests = createPrivacyRequests({
-    getInitialURL: async () => PRIVACY_URL,
+    getInitialURL,
     addEventListener: (_type, listener) =>
       ({ remove: links.subscribe(listener) }) as EmitterSubscription,
   });
-  const seen: string[] = [];
-  requests.subscribe(() => seen.push('gone'))();
-  requests.subscribe(() => seen.push('first'));
-  requests.subscribe(() => seen.push('second'));
+  const launch = (url: string | null) => {
+    getInitialURL.mockResolvedValue(url);
+    const showPrivacy = jest.fn();
+    return { showPrivacy, finish: requests.subscribe(showPrivacy) };
+  };
+  return { links, launch };
+};
+
+test('each activity that a privacy link launches hears of it, though JavaScript lives on', async () => {
+  const { launch } = setUpPrivacyLinks();
+  const timesShown: number[] = [];
+  for (const url of [null, PRIVACY_URL, PRIVACY_URL, null]) {
+    const { showPrivacy, finish } = launch(url);
+    await settle();
+    finish();
+    timesShown.push(showPrivacy.mock.calls.length);
+  }
+  expect(timesShown).toEqual([0, 1, 1, 0]);
+});
+
+test('only a privacy link is passed on, and only to an activity that is still there', async () => {
+  const { links, launch } = setUpPrivacyLinks();
+  const gone = launch(PRIVACY_URL);
+  gone.finish();
+  const open = launch(null);
   await settle();
   links.emit({ url: 'lulltap://elsewhere' });
-  expect(seen).toEqual(['first']);
-
   links.emit({ url: PRIVACY_URL });
-  expect(seen).toEqual(['first', 'first', 'second']);
+  expect(open.showPrivacy).toHaveBeenCalledTimes(1);
+  expect(gone.showPrivacy).not.toHaveBeenCalled();
 });
