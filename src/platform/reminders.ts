@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type * as Notifications from 'expo-notifications';
-import type { Linking } from 'react-native';
+import { type Linking, Platform } from 'react-native';
 
 import type { KeyValueStore } from '@src/core/ports/keyValueStore';
 import type {
@@ -31,12 +31,14 @@ export type NotificationsLibrary = Pick<
 const REMINDER_ID = 'wind-down';
 
 // Without a handler, a reminder that comes while the app is open is dropped.
-const SHOW_SILENTLY: Notifications.NotificationBehavior = {
-  shouldShowBanner: true,
-  shouldShowList: true,
-  shouldPlaySound: false,
-  shouldSetBadge: false,
-};
+const showBanner = (): Promise<Notifications.NotificationBehavior> =>
+  Promise.resolve({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    // Android gives a silent notification no banner.
+    shouldPlaySound: Platform.OS === 'android',
+    shouldSetBadge: false,
+  });
 
 export const createReminderScheduler = (
   notifications: NotificationsLibrary,
@@ -48,9 +50,7 @@ export const createReminderScheduler = (
   // A slow schedule must not land after the cancel that followed it.
   const changes = new Mutex();
 
-  notifications.setNotificationHandler({
-    handleNotification: () => Promise.resolve(SHOW_SILENTLY),
-  });
+  notifications.setNotificationHandler({ handleNotification: showBanner });
 
   const permissionStatus = async (): Promise<NotificationPermission> => {
     const { status, canAskAgain } = await notifications.getPermissionsAsync();
@@ -70,7 +70,8 @@ export const createReminderScheduler = (
     // Android shows its prompt only once the app has a channel.
     await notifications.setNotificationChannelAsync(REMINDER_ID, {
       name: text.channelName,
-      importance: AndroidImportance.DEFAULT,
+      // Anything lower reaches only the shade.
+      importance: AndroidImportance.HIGH,
       showBadge: false,
     });
     if ((await permissionStatus()) === 'notAsked') {

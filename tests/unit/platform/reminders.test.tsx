@@ -3,6 +3,7 @@ import type {
   NotificationPermissionsStatus,
   NotificationRequestInput,
 } from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { createReminderScheduler, type NotificationsLibrary } from '@src/platform/reminders';
 
@@ -133,10 +134,22 @@ test('when the platform refuses, no reminder is left at the old time', async () 
   expect(pending()).toEqual([]);
 });
 
-test('a reminder shows, without sound, while the app is open', async () => {
-  const [handler] = setUp(ALLOWED).library.setNotificationHandler.mock.lastCall;
-  expect(await handler.handleNotification()).toMatchObject({
-    shouldShowBanner: true,
-    shouldPlaySound: false,
-  });
+test.each([
+  ['ios', false],
+  ['android', true],
+] as const)(
+  'with the app open on %s, a reminder is a banner that sounds only where it must',
+  async (os, shouldPlaySound) => {
+    const platform = jest.replaceProperty(Platform, 'OS', os);
+    const [handler] = setUp(ALLOWED).library.setNotificationHandler.mock.lastCall;
+    const behavior = await handler.handleNotification();
+    platform.restore();
+    expect(behavior).toMatchObject({ shouldShowBanner: true, shouldPlaySound });
+  },
+);
+
+test('the Android channel is important enough for a banner', async () => {
+  const { phone, reminders } = setUp(ALLOWED);
+  await reminders.schedule('21:00', TEXT);
+  expect(phone.channel?.importance).toBe(AndroidImportance.HIGH);
 });
