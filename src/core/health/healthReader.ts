@@ -7,12 +7,14 @@ import type { HealthFigures } from './figures';
 
 export const HEALTH_TIMEOUT_MS = 2000;
 
+const WITHOUT_HEART_RATE: HealthAccess[] = ['denied', 'heartDenied', 'notAsked', 'noStore'];
+
 /** The app's view of a health store: a call that fails or takes over 2 s counts as null. */
 export interface HealthReader {
   access: () => Promise<HealthAccess | null>;
-  /** Null when access is denied. */
+  /** Null when all access is denied. */
   figures: () => Promise<HealthFigures | null>;
-  /** Null when access is denied, was never given, or there is no store. */
+  /** Null when heart rate is denied, was never allowed, or there is no store. */
   samples: (stretches: Stretch[]) => Promise<HrSample[] | null>;
 }
 
@@ -42,7 +44,7 @@ export const createHealthReader = (source: HealthSource, clock: Clock): HealthRe
         access(),
         orNull(source.heartRateSamples(from, to)),
       ]);
-      const isClosed = state === 'denied' || state === 'notAsked' || state === 'noStore';
+      const isClosed = state !== null && WITHOUT_HEART_RATE.includes(state);
       return isClosed ? null : samplesFrom(readings ?? [], stretches);
     },
   };

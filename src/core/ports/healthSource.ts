@@ -4,8 +4,11 @@ export interface HeartReading {
   bpm: number;
 }
 
-/** `asked` is all that HealthKit reveals: there, a refused read looks like an empty one. */
-export type HealthAccess = 'granted' | 'asked' | 'notAsked' | 'denied' | 'noStore';
+/**
+ * `asked` is all that HealthKit reveals: there, a refused read looks like an empty one.
+ * `heartDenied` is a refusal of heart rate while some other kind is allowed.
+ */
+export type HealthAccess = 'granted' | 'heartDenied' | 'asked' | 'notAsked' | 'denied' | 'noStore';
 
 /** A call that fails or is denied gives null. `HealthReader` adds the time limit. */
 export interface HealthSource {

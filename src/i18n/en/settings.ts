@@ -35,6 +35,7 @@ export const settings = {
     title: 'Health access',
     allow: 'Allow health access',
     granted: 'Allowed',
+    heartDenied: 'Heart rate not allowed',
     asked: 'Requested',
     notAsked: 'Not set up',
     denied: 'Denied',
@@ -42,6 +43,8 @@ export const settings = {
     unknown: 'Could not be checked',
     hints: {
       granted: 'Of heart rate, HRV, sleep and active energy, Lulltap reads what you allowed.',
+      heartDenied:
+        'Sessions on this phone run without heart data. Suggestions use what you allowed.',
       asked:
         'Apple Health does not tell apps what you allowed. If heart data is missing, check there.',
       notAsked: 'With heart rate, HRV, sleep and active energy, Lulltap can suggest a pattern.',

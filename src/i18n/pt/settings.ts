@@ -37,6 +37,7 @@ export const settings: typeof en.settings = {
     title: 'Dados de saúde',
     allow: 'Permitir o acesso',
     granted: 'Acesso permitido',
+    heartDenied: 'Sem acesso ao ritmo cardíaco',
     asked: 'Acesso pedido',
     notAsked: 'Por configurar',
     denied: 'Acesso recusado',
@@ -44,6 +45,8 @@ export const settings: typeof en.settings = {
     unknown: 'Não foi possível verificar',
     hints: {
       granted: 'Entre ritmo cardíaco, VFC, sono e energia ativa, o Lulltap lê o que permitiu.',
+      heartDenied:
+        'As sessões neste telemóvel decorrem sem dados cardíacos. As sugestões usam o que permitiu.',
       asked:
         'A app Saúde não diz às apps o que permitiu. Se faltarem dados cardíacos, verifique lá.',
       notAsked: 'Com ritmo cardíaco, VFC, sono e energia ativa, o Lulltap pode sugerir um padrão.',

@@ -102,7 +102,9 @@ export const createHealthConnectStore = (
     access: async () => {
       if (!(await isInstalled())) return 'noStore';
       await healthConnect.initialize();
-      if ((await healthConnect.getGrantedPermissions()).length > 0) return 'granted';
+      const allowed = await healthConnect.getGrantedPermissions();
+      if (allowed.some(({ recordType }) => recordType === 'HeartRate')) return 'granted';
+      if (allowed.length > 0) return 'heartDenied';
       return (await prompt.wasAnswered()) ? 'denied' : 'notAsked';
     },
     showPrompt: async () => {

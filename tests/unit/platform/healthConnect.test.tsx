@@ -7,6 +7,7 @@ import {
   SleepStageType,
 } from 'react-native-health-connect';
 
+import { createHealthReader } from '@src/core/health/healthReader';
 import {
   createHealthConnectStore,
   type HealthConnectLibrary,
@@ -18,6 +19,7 @@ import { createMemoryStore } from '../../../dev/standIns/memoryStore';
 import { at, kcalSince, type StoreContents, testHealthContract } from './healthContract';
 
 const PAGE_SIZE = 2;
+const TYPES = ['HeartRate', 'HeartRateVariabilityRmssd', 'SleepSession', 'ActiveCaloriesBurned'];
 const STAGES = {
   light: SleepStageType.LIGHT,
   deep: SleepStageType.DEEP,
@@ -69,11 +71,12 @@ const pageOf = (all: ({ time: string } | { startTime: string })[], options: Read
 };
 
 const setUp = (contents: StoreContents = {}, storage = createMemoryStore()) => {
-  const phone = { status: SdkAvailabilityStatus.SDK_AVAILABLE as number, allows: 4 };
+  const phone = { status: SdkAvailabilityStatus.SDK_AVAILABLE as number, refuses: [] as string[] };
   let isInitialized = false;
   let granted: Permission[] = [];
-  const useClient = async () => {
+  const useClient = async (typeToRead = '') => {
     if (!isInitialized) throw new Error('Health Connect client is not initialized');
+    if (phone.refuses.includes(typeToRead)) throw new Error('SecurityException');
     await contents.beforeRead?.();
   };
   const healthConnect: HealthConnectLibrary = {
@@ -88,15 +91,17 @@ const setUp = (contents: StoreContents = {}, storage = createMemoryStore()) => {
     getGrantedPermissions: () => useClient().then(() => granted),
     requestPermission: jest.fn(async (wanted) => {
       await useClient();
-      return (granted = (wanted as Permission[]).slice(0, phone.allows));
+      return (granted = (wanted as Permission[]).filter(
+        ({ recordType }) => !phone.refuses.includes(recordType),
+      ));
     }),
     readRecords: async (type, options) => {
-      await useClient();
+      await useClient(type);
       const records = recordsOf(contents);
       return pageOf(records[type as keyof typeof records], options) as never;
     },
     aggregateRecord: async (request) => {
-      await useClient();
+      await useClient(request.recordType);
       const kcal = kcalSince(contents, new Date(rangeOf(request).startTime));
       const total: AggregateResult<'ActiveCaloriesBurned'> = {
         dataOrigins: [],
@@ -122,21 +127,43 @@ test('it asks to read four types and to write none', async () => {
   expect(await source.authorization()).toBe('notAsked');
   expect(await source.requestAccess()).toBe('granted');
   expect(healthConnect.requestPermission).toHaveBeenCalledWith(
-    ['HeartRate', 'HeartRateVariabilityRmssd', 'SleepSession', 'ActiveCaloriesBurned'].map(
-      (recordType) => ({ accessType: 'read', recordType }),
-    ),
+    TYPES.map((recordType) => ({ accessType: 'read', recordType })),
   );
 });
 
-test('one allowed type is enough to count as access', async () => {
-  const { phone, source } = setUp();
-  phone.allows = 1;
-  expect(await source.requestAccess()).toBe('granted');
+const afterRefusing = async (refuses: string[]) => {
+  const { phone, source } = setUp({ hrvs: [['20 07:00', 42]], kcal: [['20 09:00', 450]] });
+  phone.refuses = refuses;
+  const reader = createHealthReader(source, systemClock);
+  const minute = { wallStartMs: at('20 14:00').getTime(), activeStartMs: 0, activeEndMs: 60_000 };
+  return {
+    access: await source.requestAccess(),
+    samples: await reader.samples([minute]),
+    ...(await reader.figures()),
+  };
+};
+
+test('with heart rate alone refused, heart data is unavailable and the other figures are read', async () => {
+  expect(await afterRefusing(['HeartRate'])).toMatchObject({
+    access: 'heartDenied',
+    samples: null,
+    hrvMs: 42,
+    activeKcal: 450,
+  });
+});
+
+test('with heart rate alone allowed, heart data is available even when there is none', async () => {
+  expect(await afterRefusing(TYPES.filter((type) => type !== 'HeartRate'))).toMatchObject({
+    access: 'granted',
+    samples: [],
+    hrvMs: null,
+    activeKcal: null,
+  });
 });
 
 test('a refusal is still a refusal at the next launch', async () => {
   const { phone, source, storage } = setUp();
-  phone.allows = 0;
+  phone.refuses = TYPES;
   expect(await source.requestAccess()).toBe('denied');
   expect(await setUp({}, storage).source.authorization()).toBe('denied');
 });
@@ -144,7 +171,7 @@ test('a refusal is still a refusal at the next launch', async () => {
 test('the answer stands when it cannot be stored', async () => {
   const full = { ...createMemoryStore(), setItem: () => Promise.reject(new Error('Disk full')) };
   const { phone, source } = setUp({}, full);
-  phone.allows = 0;
+  phone.refuses = TYPES;
   expect(await source.requestAccess()).toBe('denied');
 });
 
