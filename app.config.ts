@@ -38,7 +38,7 @@ const HEALTH_CONNECT_PERMISSIONS = [
 
 const sharedPlugins: Plugins = [
   // Mods run in reverse order, so the first plugin has the last word.
-  './plugins/privacy',
+  ['./plugins/privacy', { isProduction }],
   './plugins/storageCap',
   // Health Connect needs Android 8, and the watch app Wear OS 3.
   ['expo-build-properties', { android: { minSdkVersion: isPhone ? 26 : 30 } }],

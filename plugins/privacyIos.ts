@@ -1,4 +1,9 @@
-import { type ConfigPlugin, withEntitlementsPlist, withPlugins } from 'expo/config-plugins';
+import {
+  type ConfigPlugin,
+  withEntitlementsPlist,
+  withInfoPlist,
+  withPlugins,
+} from 'expo/config-plugins';
 
 /** Apple's codes for why the app and its libraries call each restricted API. */
 const API_REASONS = {
@@ -35,5 +40,18 @@ const withoutPush: ConfigPlugin = (config) =>
     return mod;
   });
 
-export const withIosPrivacy: ConfigPlugin = (config) =>
-  withPlugins(config, [withPrivacyManifest, withoutPush]);
+// The development client adds these to find Metro, and its own step to remove them runs too early.
+const withoutLocalNetwork: ConfigPlugin = (config) =>
+  withInfoPlist(config, (mod) => {
+    delete mod.modResults.NSLocalNetworkUsageDescription;
+    delete mod.modResults.NSBonjourServices;
+    mod.modResults.NSAppTransportSecurity = { NSAllowsArbitraryLoads: false };
+    return mod;
+  });
+
+export const withIosPrivacy: ConfigPlugin<{ isProduction: boolean }> = (config, { isProduction }) =>
+  withPlugins(config, [
+    withPrivacyManifest,
+    withoutPush,
+    ...(isProduction ? [withoutLocalNetwork] : []),
+  ]);
