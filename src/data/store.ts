@@ -16,14 +16,19 @@ export const useOwnPatterns = (): UseQueryResult<Pattern[]> => {
   return useQuery({ queryKey: keys.patterns, queryFn: () => db.patterns.list() });
 };
 
-export const useSyncStatus = (): UseQueryResult<SyncStatus> => {
+/** A phone that has never had a watch has no peer, and so nothing to wait for. */
+export const useSyncStatus = (): UseQueryResult<SyncStatus & { hasPeer: boolean }> => {
   const { db } = useRuntime();
-  return useQuery({ queryKey: keys.sync, queryFn: () => db.sync.status() });
+  return useQuery({
+    queryKey: keys.sync,
+    queryFn: () => db.sync.status(),
+    select: (now) => ({ ...now, hasPeer: now.link !== 'noPeer' || now.lastSyncAt !== null }),
+  });
 };
 
 export const useSetAsideCount = (): number => {
   const { db } = useRuntime();
-  return useQuery({ queryKey: keys.setAside, queryFn: () => db.setAsideCount() }).data ?? 0;
+  return useQuery({ queryKey: keys.setAside, queryFn: () => db.setAside.count() }).data ?? 0;
 };
 
 type Write = (db: Database) => Promise<void>;

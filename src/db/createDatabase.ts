@@ -2,9 +2,9 @@ import type { Database, DatabaseOptions } from './database.types';
 import { createJournalService } from './services/journalService';
 import { createPatternService } from './services/patternService';
 import { createSessionService } from './services/sessionService';
+import { createSetAsideService } from './services/setAsideService';
 import { openSettingsService } from './services/settingsService';
 import { deleteAll } from './store/clear';
-import { PREFIXES } from './store/keys';
 import type { Store } from './store/store.types';
 import { createSyncService } from './sync/syncService';
 
@@ -17,8 +17,7 @@ export const createDatabase = async (
   settings: await openSettingsService(store),
   journal: createJournalService(store),
   sync: createSyncService(store, options),
-  setAsideCount: () =>
-    store.read(async () => (await store.values.keysUnder(PREFIXES.setAside)).length),
+  setAside: createSetAsideService(store),
   deleteAll: () => deleteAll(store),
   subscribe: store.subscribe,
 });

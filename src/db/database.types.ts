@@ -63,6 +63,13 @@ export interface JournalService {
   remove: (sessionId: string) => Promise<void>;
 }
 
+/** Stored values that could not be read. They are kept until Delete all data. */
+export interface SetAsideService {
+  /** How many the user has not acknowledged. */
+  count: () => Promise<number>;
+  acknowledge: () => Promise<void>;
+}
+
 export interface SyncStatus {
   link: LinkState;
   lastSyncAt: string | null;
@@ -96,8 +103,7 @@ export interface Database {
   settings: SettingsService;
   journal: JournalService;
   sync: SyncService;
-  /** How many stored values could not be read, and were set aside. */
-  setAsideCount: () => Promise<number>;
+  setAside: SetAsideService;
   deleteAll: () => Promise<void>;
   subscribe: (listener: (topic: ChangeTopic) => void) => Unsubscribe;
 }

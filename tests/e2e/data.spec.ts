@@ -125,3 +125,16 @@ test('failing storage is named wherever it is met, and Retry recovers', async ({
   await phone.press('Retry');
   await phone.shows('5 min this week');
 });
+
+test('a corrupt value is reported until acknowledged, and the watch gives its copy back', async ({
+  app,
+  page,
+}) => {
+  await page.evaluate(() => localStorage.setItem('phone:records/2027-01.0', '[{"chan'));
+  await page.reload();
+  await app.phone.shows('1 stored item could not be read', '5 min this week');
+  await app.phone.press('Done');
+  await page.reload();
+  await app.phone.shows('5 min this week');
+  await expect(app.phone.text('could not be read')).toBeHidden();
+});

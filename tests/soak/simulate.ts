@@ -59,7 +59,7 @@ export const simulate = async (seed: number, watchOf = createWatch) => {
       'the totals are stale',
     );
     equal(
-      (await phone.db.setAsideCount()) + (await watch.db.setAsideCount()),
+      (await phone.db.setAside.count()) + (await watch.db.setAside.count()),
       0,
       'a value was unreadable',
     );

@@ -28,7 +28,12 @@ export const clearBefore = async (store: Store, beforeMs: number): Promise<void>
     journal.filter((entry) => !earlier.includes(entry)),
   );
 
-  await values.remove([KEYS.totals, KEYS.figures, ...(await values.keysUnder(PREFIXES.setAside))]);
+  await values.remove([
+    KEYS.totals,
+    KEYS.figures,
+    KEYS.asideSeen,
+    ...(await values.keysUnder(PREFIXES.setAside)),
+  ]);
   for (const topic of ['figures', 'setAside', 'sync', 'cleared'] as const) store.announce(topic);
 };
 

@@ -5,6 +5,7 @@ export const KEYS = {
   totals: 'totals',
   journal: 'journal',
   figures: 'figures',
+  asideSeen: 'asideSeen',
 } as const;
 
 export const PREFIXES = { shard: 'records/', setAside: 'aside/' } as const;

@@ -53,7 +53,7 @@ describe('a stop at any write', () => {
       device.writesLeft = Infinity;
       await device.launch();
       await expectWhole(device);
-      expect(await device.db.setAsideCount()).toBe(0);
+      expect(await device.db.setAside.count()).toBe(0);
       expect(await pair.phone.sessionIds()).toEqual(
         expect.arrayContaining(before.ids.filter((id) => after.ids.includes(id))),
       );
@@ -154,7 +154,7 @@ describe('an unreadable value', () => {
     await phone.db.sessions.totals();
     await expectWhole(phone);
     expect(await phone.sessionIds()).toHaveLength(key.includes('2027') ? 2 : 3);
-    expect(await phone.db.setAsideCount()).toBe(1);
+    expect(await phone.db.setAside.count()).toBe(1);
     expect(Object.values(await dump(phone.disk))).toContain(spoiled);
 
     await setConnected(true);

@@ -37,7 +37,7 @@ const expectReadable = async (device: Device) => {
   await device.launch();
   await device.contents();
   expect(await device.restore(await device.backUp())).toMatchObject({ isRestored: true });
-  expect(await device.db.setAsideCount()).toBe(0);
+  expect(await device.db.setAside.count()).toBe(0);
 };
 
 const messageWith = async (id: string) =>

@@ -29,7 +29,7 @@ it('opens a store of format 1, and sends what it had waiting', async () => {
   expect(await phone.contents()).toMatchObject(CONTENTS);
   expect(await phone.db.journal.list()).toMatchObject([{ session: { id: 'open' } }]);
   expect(await phone.db.sync.status()).toMatchObject({ waitingCount: 6, isClearWaiting: true });
-  expect(await phone.db.setAsideCount()).toBe(0);
+  expect(await phone.db.setAside.count()).toBe(0);
   await setConnected(true);
   expect(await shared()).toMatchObject(CONTENTS);
 });

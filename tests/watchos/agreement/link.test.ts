@@ -158,7 +158,7 @@ test('the phone sends again what a damaged file held', async () => {
   await wait(0);
 
   expect(await shared()).toEqual(before);
-  expect(await watch.db.setAsideCount()).toBe(1);
+  expect(await watch.db.setAside.count()).toBe(1);
 });
 
 test(`${HISTORIES} random histories end alike, with nothing lost or back from the dead`, async () => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Notice } from '@src/components/ui/Notice';
-import { useSetAsideCount } from '@src/data/store';
+import { useSetAsideCount, useWrite } from '@src/data/store';
 import { failedIds } from '@src/state/outcomes';
 import { useRuntime } from '@src/state/useRuntime';
 
@@ -12,6 +12,7 @@ export const StorageNotices = (): ReactNode => {
   const { outcomes } = useRuntime();
   const unsavedCount = useStore(outcomes.store, (state) => failedIds(state).length);
   const setAsideCount = useSetAsideCount();
+  const write = useWrite();
   return (
     <>
       {unsavedCount > 0 && (
@@ -22,7 +23,14 @@ export const StorageNotices = (): ReactNode => {
         />
       )}
       {setAsideCount > 0 && (
-        <Notice isProblem text={t('common.setAside', { count: setAsideCount })} />
+        <Notice
+          isProblem
+          text={t('common.setAside', { count: setAsideCount })}
+          action={{
+            label: t('common.done'),
+            onPress: () => write.mutate((db) => db.setAside.acknowledge()),
+          }}
+        />
       )}
     </>
   );

@@ -21,8 +21,7 @@ export const DataCard = ({ tasks }: { tasks: DataTasks }): ReactNode => {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings.data' });
   const { running, fraction, report, wasDeleted } = tasks;
   const { data: sync } = useSyncStatus();
-  // A phone that has never met a watch has nothing to wait for.
-  const isWaiting = sync?.isClearWaiting && (sync.link !== 'noPeer' || sync.lastSyncAt !== null);
+  const isWaiting = sync?.isClearWaiting && sync.hasPeer;
   const isDisabled = running !== null;
 
   return (

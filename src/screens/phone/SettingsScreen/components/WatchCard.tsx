@@ -28,7 +28,7 @@ export const WatchCard = (): ReactNode => {
   return (
     <Card title={t('settings.watch.title')}>
       <Loaded query={status}>
-        {({ link, lastSyncAt, waitingCount: count }) => (
+        {({ link, lastSyncAt, hasPeer, waitingCount: count }) => (
           <>
             <Row>
               <Glyph name="watch" tone={link === 'connected' ? 'accent' : 'inkSoft'} />
@@ -39,11 +39,13 @@ export const WatchCard = (): ReactNode => {
                 }
               />
             </Row>
-            <ThemedText>
-              {count === 0
-                ? t('settings.watch.nothingWaiting')
-                : t('settings.watch.waiting', { count })}
-            </ThemedText>
+            {hasPeer && (
+              <ThemedText>
+                {count === 0
+                  ? t('settings.watch.nothingWaiting')
+                  : t('settings.watch.waiting', { count })}
+              </ThemedText>
+            )}
           </>
         )}
       </Loaded>
