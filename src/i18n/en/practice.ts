@@ -18,7 +18,6 @@ export const phases = {
 };
 
 export const home = {
-  suggested: 'Suggested',
   suggestedLabel: 'Suggested: {{name}}. {{reason}}',
   bedtime: 'Bedtime',
   patterns: 'Patterns',
@@ -52,7 +51,6 @@ export const setup = {
   lockedByBedtime: 'On for bedtime',
   override: 'Override once',
   driftOff: 'Slows breath by breath to 4-8 as the taps fade, and ends in the dark.',
-  patternGone: 'This pattern has been deleted.',
 };
 
 export const session = {
@@ -85,7 +83,6 @@ export const summary = {
 };
 
 export const heart = {
-  title: 'Heart rate',
   start: 'At start',
   end: 'At end',
   noData: 'No heart data',

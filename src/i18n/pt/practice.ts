@@ -20,7 +20,6 @@ export const phases: typeof en.phases = {
 };
 
 export const home: typeof en.home = {
-  suggested: 'Sugestão',
   suggestedLabel: 'Sugestão: {{name}}. {{reason}}',
   bedtime: 'Modo noite',
   patterns: 'Padrões',
@@ -54,7 +53,6 @@ export const setup: typeof en.setup = {
   lockedByBedtime: 'Ativo à noite',
   override: 'Ignorar desta vez',
   driftOff: 'Abranda a cada respiração até 4-8, os toques esbatem-se, e acaba às escuras.',
-  patternGone: 'Este padrão foi apagado.',
 };
 
 export const session: typeof en.session = {
@@ -87,7 +85,6 @@ export const summary: typeof en.summary = {
 };
 
 export const heart: typeof en.heart = {
-  title: 'Ritmo cardíaco',
   start: 'No início',
   end: 'No fim',
   noData: 'Sem dados cardíacos',
