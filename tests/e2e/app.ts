@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, test as base, type Locator, type Page } from '@playwright/test';
 
 /** A Thursday morning. Lisbon keeps UTC in January. */
-export const MORNING = '2027-01-07T10:00:00Z';
+const MORNING = '2027-01-07T10:00:00Z';
 
 const startingWith = (text: string) =>
   new RegExp(`^${text.replace(/[+.*?()[\]]/g, '\\$&')}($|[,.:])`);

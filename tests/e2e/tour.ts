@@ -105,7 +105,15 @@ export const tourPhone = async (app: App, t: Words, visit: Visit) => {
   await phone.press(back);
   await loadSamples(app);
   await at('calendar');
-  await open('insights', t.insights.title);
+  await app.page.reload();
+  await phone.shows(t.calendar.minutes);
+  await app.set('Failing reads', true);
+  await phone.press(t.calendar.previous);
+  await phone.button(t.common.retry).scrollIntoViewIfNeeded();
+  await at('calendar-failing');
+  await open('insights-failing', t.insights.title);
+  await app.set('Failing reads', false);
+  await open('insights', t.common.retry);
   await open('settings', back, t.settings.title);
   await open('privacy', t.privacy.title);
   await open('editor', back, back, t.calendar.breathe, t.editor.new);
