@@ -46,7 +46,9 @@
 .controls {
   display: grid;
   gap: 8px;
-  width: min(460px, 100%);
+  width: min(470px, 100%);
+  max-height: calc(100vh - 32px);
+  overflow: auto;
   font-size: 13px;
 }
 
