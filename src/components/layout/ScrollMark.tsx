@@ -18,7 +18,7 @@ const Rim = (): ReactNode => {
   const { ground } = useTheme().palette;
   const id = useId();
   return (
-    <Svg style={StyleSheet.absoluteFill} viewBox="0 0 100 100">
+    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill} viewBox="0 0 100 100">
       <Defs>
         <RadialGradient id={id}>
           <Stop offset="0.86" stopColor={ground} stopOpacity={0} />
