@@ -49,7 +49,7 @@ const Session = ({ live }: { live: LiveSession }): ReactNode => {
   const { player, lifecycle, device } = useRuntime().services;
   const isOnScreen = useIsOnScreen(lifecycle);
   const [wasTouched, setWasTouched] = useState(false);
-  const { status, pauseReason, hasHaptics } = live.snapshot;
+  const { status, pauseReason } = live.snapshot;
   const isPaused = status === 'paused';
   const isDark = isInTheDark(live);
   const Button = device === 'watch' ? RoundButton : PillButton;
