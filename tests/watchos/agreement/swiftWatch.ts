@@ -115,7 +115,7 @@ export class SwiftWatch {
       },
       status: async () => ({ waitingCount: this.call('look').waitingCount, isClearWaiting: false }),
     },
-    setAsideCount: async () => this.call('look').setAsideCount,
+    setAside: { count: async () => this.call('look').setAsideCount },
   };
 
   /** Also throws if the phone could not read a message in full, or a screen would be stale. */
