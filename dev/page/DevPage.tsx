@@ -1,3 +1,5 @@
+import { Roboto_400Regular } from '@expo-google-fonts/roboto/400Regular';
+import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 
 import { PALETTES } from '@src/theme/palette';
@@ -30,6 +32,8 @@ const LARGE_TEXT_RULES = (['phone', 'watch'] as const)
 
 export const DevPage = ({ rig }: { rig: Rig }): ReactNode => {
   const hasLargeText = useConditions((now) => now.hasLargeText);
+  const [hasFont, fontError] = useFonts({ Roboto_400Regular });
+  if (!hasFont && !fontError) return null;
   return (
     <main className="page">
       <link rel="stylesheet" href="/page.css" precedence="page" />

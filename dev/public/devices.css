@@ -18,7 +18,9 @@
   user-select: none;
 }
 
+/* Android's system font, so that lines break as on a device, whatever the computer has. */
 .screen * {
+  font-family: Roboto_400Regular, sans-serif;
   scrollbar-width: none;
 }
 
