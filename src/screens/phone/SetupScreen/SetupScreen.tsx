@@ -9,6 +9,7 @@ import { useFormats } from '@src/i18n/LanguageScope';
 
 import { CycleCounter } from '../../practice/setup/CycleCounter';
 import {
+  DriftOffNote,
   HapticOnlyChoice,
   SetupNotices,
   StartButton,
@@ -38,6 +39,7 @@ export const SetupScreen = ({ route }: PhoneScreenProps<'Setup'>): ReactNode => 
         </Card>
       )}
       <SetupNotices setup={setup} />
+      <DriftOffNote setup={setup} />
       <HapticOnlyChoice setup={setup} />
     </PhonePage>
   );

@@ -24,7 +24,7 @@ export const Timings = ({ setup: { plan, totalMs } }: PartProps): ReactNode => {
   const length = formats.duration(Math.min(totalMs, SESSION_RULES.capMs) / 1000);
   return (
     <ThemedText variant={useTheme().isWatch ? 'caption' : 'body'} tone="inkSoft" isCentred>
-      {isDriftOff(id) ? t('setup.driftOff') : formats.timings(phases)}
+      {isDriftOff(id) ? t('patterns.driftOff.purpose') : formats.timings(phases)}
       {'\n'}
       {t('setup.length', { length })}
     </ThemedText>
@@ -40,6 +40,11 @@ export const SetupNotices = ({ setup }: PartProps): ReactNode => {
       {setup.hasStartFailed && <Notice isProblem text={t('setup.startFailed')} />}
     </>
   );
+};
+
+export const DriftOffNote = ({ setup }: PartProps): ReactNode => {
+  const { t } = useTranslation();
+  return isDriftOff(setup.plan.pattern.id) && <Notice text={t('setup.driftOff')} />;
 };
 
 export const StartButton = ({ setup }: PartProps): ReactNode => {

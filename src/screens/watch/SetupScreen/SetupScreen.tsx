@@ -7,6 +7,7 @@ import { useFormats } from '@src/i18n/LanguageScope';
 
 import { CycleCounter } from '../../practice/setup/CycleCounter';
 import {
+  DriftOffNote,
   HapticOnlyChoice,
   SetupNotices,
   StartButton,
@@ -37,6 +38,7 @@ export const SetupScreen = ({ route: { params } }: WatchScreenProps<'Setup'>): R
       )}
       <SetupNotices setup={setup} />
       <StartButton setup={setup} />
+      <DriftOffNote setup={setup} />
       <HapticOnlyChoice setup={setup} />
     </WatchPage>
   );
