@@ -33,7 +33,7 @@ export interface DeviceLocale {
 
 /** Requests that reach the app from outside it, as from a tile or a link. */
 export interface LaunchRequests {
-  /** A request that launched the app is delivered once, to the first listener. */
+  /** Subscribe once for each launch. The request that launched the app is delivered too. */
   subscribe: (listener: () => void) => Unsubscribe;
 }
 
