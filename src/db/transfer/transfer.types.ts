@@ -6,8 +6,7 @@ export type OnProgress = (fraction: number) => void;
 export type RestoreRefusal = 'empty' | 'cutOff' | 'foreign' | 'damaged' | 'newer' | 'tooLarge';
 
 export type RestoreResult =
-  | { isRestored: true; sessionsAdded: number; sessionsInFile: number }
-  | { isRestored: false; cause: RestoreRefusal };
+  { isRestored: true; sessionsAdded: number } | { isRestored: false; cause: RestoreRefusal };
 
 /** The phone's files. Each call yields to the screen as it works, and rejects if storage fails. */
 export interface TransferService {

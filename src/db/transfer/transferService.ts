@@ -51,20 +51,18 @@ export const createTransferService = (store: Store, clock: Clock): TransferServi
     const groups = [...groupByShard(records).values()];
     const nowMs = clock.now().getTime();
     let sessionsAdded = 0;
-    let sessionsInFile = 0;
     await store.write(async () => {
       for (const [index, group] of groups.entries()) {
         await pace(READING_SHARE + ((1 - READING_SHARE) * index) / groups.length);
         await shards.apply(group, (row, record) => {
           const saved = changeOf(record);
           const restored = restoreRow(row, saved, nowMs);
-          if (isSession(saved)) sessionsInFile += 1;
           if (isSession(restored.change) && !isSession(row?.change)) sessionsAdded += 1;
           return restored;
         });
       }
     });
-    return { isRestored: true, sessionsAdded, sessionsInFile };
+    return { isRestored: true, sessionsAdded };
   };
 
   return {

@@ -23,7 +23,7 @@ describe('a restore', () => {
   ])('brings all data to new devices from a backup %s', async (_name, resave) => {
     const [old, fresh] = [await createUsedPair(), await createPair()];
     const result = await fresh.phone.restore(resave(await old.phone.backUp()));
-    expect(result).toEqual({ isRestored: true, sessionsAdded: 3, sessionsInFile: 3 });
+    expect(result).toEqual({ isRestored: true, sessionsAdded: 3 });
     expect(await fresh.shared()).toEqual(await old.shared());
   });
 
