@@ -19,7 +19,7 @@
 }
 
 /* Android's system font, so that lines break as on a device, whatever the computer has. */
-.screen * {
+.page .screen * {
   font-family: Roboto_400Regular, sans-serif;
   scrollbar-width: none;
 }
