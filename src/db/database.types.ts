@@ -87,6 +87,8 @@ export interface SyncService {
   /** Sends what is waiting and asks the peer to do the same. Never rejects. */
   syncNow: () => Promise<void>;
   status: () => Promise<SyncStatus>;
+  /** Unlike `status`, it asks nothing of the link. */
+  lastSyncAt: () => string | null;
   /** Best effort, and never stored on the phone. */
   sendFigures: (report: FiguresReport) => Promise<void>;
   peerFigures: () => Promise<FiguresReport | null>;

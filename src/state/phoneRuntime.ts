@@ -1,6 +1,6 @@
 import { NO_FIGURES } from '@src/core/health/figures';
 import type { PlayerReport } from '@src/core/ports/cuePlayer';
-import type { Database, SyncStatus } from '@src/db/database.types';
+import type { Database } from '@src/db/database.types';
 import { openPhoneDatabase } from '@src/db/openPhoneDatabase';
 import type { TransferService } from '@src/db/transfer/transfer.types';
 
@@ -20,13 +20,11 @@ export interface PhoneRuntime extends Runtime {
 /** Calls back when the watch is heard from, at most once in each minute. */
 const onContact = (db: Database, listener: () => void): void => {
   let lastMinute: string | undefined;
-  const check = ({ lastSyncAt }: SyncStatus): void => {
-    const minute = lastSyncAt?.slice(0, 'yyyy-MM-ddTHH:mm'.length);
+  db.subscribe((topic) => {
+    if (topic !== 'sync') return;
+    const minute = db.sync.lastSyncAt()?.slice(0, 'yyyy-MM-ddTHH:mm'.length);
     if (minute !== lastMinute) listener();
     lastMinute = minute;
-  };
-  db.subscribe((topic) => {
-    if (topic === 'sync') db.sync.status().then(check, () => undefined);
   });
 };
 

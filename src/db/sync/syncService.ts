@@ -63,6 +63,7 @@ export const createSyncService = (store: Store, options: DatabaseOptions): SyncS
       const waitingCount = [...store.shards.waiting().values()].reduce((sum, n) => sum + n, 0);
       return { link, lastSyncAt, waitingCount, isClearWaiting: clear !== null };
     },
+    lastSyncAt: () => store.link.current().lastSyncAt,
     sendFigures: async (report) => {
       await sender.post({ type: 'figures', report });
     },
