@@ -76,12 +76,11 @@ export const createSessionRunner = (parts: RunnerParts): SessionRunner => {
     releaseSync?.();
   };
 
-  const attach = (session: OpenSession, snapshot: PlayerSnapshot): void => {
-    const live = { session, timeline: compileTimeline(session), snapshot };
+  const attach = (live: LiveSession): void => {
     releaseSync = db.sync.hold();
     store.setState({ live, summaryId: null });
     journal(live);
-    follow(snapshot);
+    follow(live.snapshot);
   };
 
   const begin = async (plan: SessionPlan): Promise<void> => {
@@ -89,11 +88,13 @@ export const createSessionRunner = (parts: RunnerParts): SessionRunner => {
     // A new run replaces the player's record of the last one, which may still be being read.
     await outcomes.idle();
     const id = services.newId();
-    const { cues, totalMs } = compileTimeline(plan);
+    const timeline = compileTimeline(plan);
+    const { cues, totalMs } = timeline;
     await player.start({ id, cues, totalMs, capMs: SESSION_RULES.capMs });
     const snapshot = player.snapshot();
     if (snapshot?.runId !== id) throw new Error('The player did not take the run.');
-    attach(openSession(plan, id, services.device, services.clock.now()), snapshot);
+    const session = openSession(plan, id, services.device, services.clock.now());
+    attach({ session, timeline, snapshot });
   };
 
   player.subscribe(({ snapshot }) => follow(snapshot));
@@ -120,7 +121,7 @@ export const createSessionRunner = (parts: RunnerParts): SessionRunner => {
       for (const { session, snapshot } of entries) {
         if (held?.runId !== session.id) outcomes.close({ session, snapshot });
         else if (hasEnded(held.status)) outcomes.close({ session, snapshot: held });
-        else attach(session, held);
+        else attach({ session, timeline: compileTimeline(session), snapshot: held });
       }
       // No screen could show, or stop, a run that the journal does not know.
       if (held && !entries.some(({ session }) => session.id === held.runId)) {
