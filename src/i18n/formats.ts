@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { isBuiltInId } from '@src/core/patterns/builtInPatterns';
 import type { Pattern, Phase } from '@src/core/patterns/pattern';
-import type { Session } from '@src/core/session/session';
+import { localStartMs, type Session } from '@src/core/session/session';
 import type { DayKey, MonthKey } from '@src/core/time/days';
 
 export interface Formats {
@@ -60,7 +60,7 @@ export const createFormats = (t: TFunction, tag: string, is24Hour: boolean | nul
     weekday: dates({ weekday: 'long' }),
     weekdayInitial: dates({ weekday: 'narrow' }),
     timeOfDay: (value) => time(`2000-01-01T${value}:00Z`),
-    startTime: (session) => time(Date.parse(session.startedAt) + session.utcOffsetMinutes * 60_000),
+    startTime: (session) => time(localStartMs(session)),
     timings,
     patternName: ({ id, name }) => builtIn(id, 'name') ?? name,
     patternPurpose: ({ id, phases }) => builtIn(id, 'purpose') ?? timings(phases),

@@ -67,6 +67,10 @@ export interface SessionRecord {
   samples: HrSample[];
 }
 
+/** Read as UTC, this is what the clock said where the session started. */
+export const localStartMs = ({ startedAt, utcOffsetMinutes }: Session): number =>
+  Date.parse(startedAt) + utcOffsetMinutes * 60_000;
+
 export const hasEnded = (status: SessionStatus): status is EndStatus =>
   status === 'completed' || status === 'ended_early';
 

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { BUILT_IN_PATTERNS } from '../patterns/builtInPatterns';
 import { DRIFT_OFF } from '../patterns/driftOff';
-import type { Session } from '../session/session';
+import { localStartMs, type Session } from '../session/session';
 
 type Cell = string | number | boolean | null;
 
@@ -17,8 +17,8 @@ const patternName = ({ customPattern, patternId }: Session): string => {
   return DATE_OR_NUMBER.test(name) ? `${name} breathing` : name;
 };
 
-const localTime = ({ startedAt, utcOffsetMinutes }: Session): string =>
-  new Date(Date.parse(startedAt) + utcOffsetMinutes * 60_000).toISOString().slice(11, 19);
+const localTime = (session: Session): string =>
+  new Date(localStartMs(session)).toISOString().slice(11, 19);
 
 const hundredths = (value: number | null): Cell =>
   value === null ? null : Number(value.toFixed(2));
